@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { manager: 'Manager', door: 'Door', bar: 'Bar', promoter: 'Promoter' };

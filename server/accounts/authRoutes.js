@@ -1,0 +1,50 @@
+import { PUBLIC, SIGNED_IN } from '../core/access.js';
+import { noContentResponse } from '../core/schemas.js';
+import { codeRequestBody, codeSignInBody, passwordSignInBody, sessionReply } from './schemas.js';
+import { deleteSession } from './sessions.js';
+import { signInWithCode, signInWithPassword } from './signIn.js';
+import { requestSignInCode } from './signInCodes.js';
+
+export function registerAuthRoutes(app, context) {
+  app.post('/auth/code', {
+    config: { access: PUBLIC },
+    schema: {
+      summary: 'E-mail a sign-in code',
+      body: codeRequestBody,
+      response: noContentResponse,
+    },
+    async handler(request, reply) {
+      await requestSignInCode(context, { ...request.body, callerAddress: request.ip });
+      return reply.code(204).send();
+    },
+  });
+
+  app.post('/auth/verify', {
+    config: { access: PUBLIC },
+    schema: {
+      summary: 'Sign in, sign up or set a password with a code',
+      body: codeSignInBody,
+      response: { 200: sessionReply },
+    },
+    handler: ({ body, ip }) => signInWithCode(context, { ...body, callerAddress: ip }),
+  });
+
+  app.post('/auth/password', {
+    config: { access: PUBLIC },
+    schema: {
+      summary: 'Sign in with a password',
+      body: passwordSignInBody,
+      response: { 200: sessionReply },
+    },
+    handler: ({ body, ip }) => signInWithPassword(context, { ...body, callerAddress: ip }),
+  });
+
+  app.post('/auth/sign-out', {
+    config: { access: SIGNED_IN },
+    schema: { summary: 'End this session', response: noContentResponse },
+    async handler({ user }, reply) {
+      await context.db.runTransaction((tx) => deleteSession(tx, user));
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { createTextSchema, dateSchema, typedCodeSchema } from '../core/schemas.js';
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter a valid e-mail address.'));
+export const nameSchema = createTextSchema(80);
+
+export const codeRequestBody = z.object({ email: emailSchema });
+
+export const codeSignInBody = z.object({
+  email: emailSchema,
+  code: typedCodeSchema,
+  name: nameSchema.optional(),
+  dob: dateSchema.optional(),
+  password: z.string().min(8).max(200).optional(),
+});
+
+export const passwordSignInBody = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(200),
+});
+
+export const userReply = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  dob: z.string(),
+  createdAt: z.date(),
+  hasPassword: z.boolean(),
+  memberships: z.array(
+    z.object({
+      id: z.string(),
+      venueId: z.string(),
+      venueName: z.string(),
+      currency: z.string(),
+      role: z.string(),
+      commissionPct: z.number(),
+    }),
+  ),
+});
+
+export const sessionReply = z.object({
+  token: z.string(),
+  user: userReply,
+  isNewUser: z.boolean(),
+});

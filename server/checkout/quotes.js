@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
+import { sql } from '../core/sql.js';
+import { assertEventOpen } from '../events/eventState.js';
+
+const QUOTE_LIFETIME_MS = 10 * MINUTE_MS;
+
+export function sumLines(lines) {
+  return lines.reduce((sum, line) => sum + line.quantity * line.unitPrice, 0);
+}
+
+function insertQuote(db, quote) {
+  return db.execute(sql`
+    insert into quotes (id, product, user_id, venue_id, event_id, ref_id, tender, basket, lines, fees,
+      tip, credit, total, currency, expires_at)
+    values (${quote.id}, ${quote.product}, ${quote.userId}, ${quote.venueId}, ${quote.eventId},
+      ${quote.refId}, ${quote.tender}, ${JSON.stringify(quote.basket)}, ${JSON.stringify(quote.lines)},
+      ${quote.fees}, ${quote.tip}, ${quote.credit}, ${quote.total}, ${quote.currency},
+      ${quote.expiresAt})`);
+}
+
+/** Fixes a basket and its price. Only a staff product may pass `tender: 'cash'`. */
+export async function createQuote({ db, clock }, { product, input, user, tender = 'card' }) {
+  const now = clock.now();
+  const priced = await product.price(db, { input, user, now });
+  const { event, basket, lines, fees = 0, tip = 0, credit = 0, refId = randomUUID() } = priced;
+  assertEventOpen(event, now);
+  const subtotal = sumLines(lines);
+  const quote = {
+    id: randomUUID(),
+    product: product.name,
+    userId: user.id,
+    venueId: event.venueId,
+    eventId: event.id,
+    refId,
+    tender,
+    basket,
+    lines,
+    subtotal,
+    fees,
+    tip,
+    credit,
+    total: subtotal + fees + tip - credit,
+    currency: event.currency,
+    expiresAt: addMilliseconds(now, QUOTE_LIFETIME_MS),
+  };
+  if (product.hold) {
+    await db.runEventTransaction(event.id, async (tx) => {
+      await insertQuote(tx, quote);
+      await product.hold(tx, { quote, until: quote.expiresAt });
+    });
+  } else {
+    await insertQuote(db, quote);
+  }
+  return quote;
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { amountSchema, createTextSchema } from '../core/schemas.js';
+import { genresSchema } from '../venues/schemas.js';
+
+const INVALID_TIME_MESSAGE = 'Enter a valid date and time.';
+
+export const venueTimeSchema = z.iso
+  .datetime({ local: true, offset: true, error: INVALID_TIME_MESSAGE })
+  .refine((time) => time >= '2000' && time < '2200', INVALID_TIME_MESSAGE);
+
+export const eventBody = z.object({
+  title: createTextSchema(120),
+  startsAt: venueTimeSchema,
+  endsAt: venueTimeSchema,
+  description: createTextSchema(4000, 0).optional(),
+  genres: genresSchema.optional(),
+  waitlistEnabled: z.boolean().optional(),
+  doorPrice: amountSchema.nullish(),
+  lastCallAt: venueTimeSchema.nullish(),
+});
+
+export const eventReply = z.object({
+  id: z.string(),
+  venueId: z.string(),
+  title: z.string(),
+  description: z.string(),
+  genres: z.array(z.string()),
+  status: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  night: z.string(),
+  isLive: z.boolean(),
+  waitlistEnabled: z.boolean(),
+  doorPrice: z.number().nullable(),
+  lastCallAt: z.string().nullable(),
+});

@@ -1,0 +1,76 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { PUBLIC } from '../core/access.js';
+import { RateLimitError } from '../core/errors.js';
+import { idSchema } from '../core/schemas.js';
+import { sql } from '../core/sql.js';
+import { authorizeRequest } from './authorize.js';
+
+// Per process and per second. A whole club shares one address, so the address limit is far higher.
+const ACCOUNT_REQUEST_LIMIT = 2000;
+const ADDRESS_REQUEST_LIMIT = 10_000;
+
+// A route without an access rule stops the server from starting. Path parameters default to UUIDs.
+function completeRoute(route) {
+  const access = route.config?.access;
+  if (!access) throw new Error(`Route ${route.method} ${route.url} has no config.access`);
+  const parameterEntries = [...route.url.matchAll(/:(\w+)/g)].map(([, name]) => [name, idSchema]);
+  route.schema = {
+    ...(parameterEntries.length > 0 && { params: z.object(Object.fromEntries(parameterEntries)) }),
+    security: ['public', 'optional'].includes(access.type) ? [] : [{ session: [] }],
+    ...route.schema,
+  };
+}
+
+function acceptEmptyBodies(api) {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+  api.addHook('preValidation', (request, _reply, done) => {
+    request.body ??= {};
+    done();
+  });
+}
+
+export async function registerApi(api, { context }) {
+  api.addHook('onRoute', completeRoute);
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Handstamp API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await api.register(rateLimit, {
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    max: (request) => (request.user ? ACCOUNT_REQUEST_LIMIT : ADDRESS_REQUEST_LIMIT),
+    timeWindow: 1000,
+    errorResponseBuilder: () => new RateLimitError('Too many requests. Wait a moment.'),
+  });
+  acceptEmptyBodies(api);
+  api.decorateRequest('user', null);
+  api.addHook('onRequest', async (request, reply) => {
+    // The app's countdowns follow this header, never the phone's clock.
+    reply.header('server-time', context.clock.now().getTime());
+    reply.header('cache-control', 'no-store');
+    await authorizeRequest(context.db, request);
+  });
+
+  api.get(
+    '/health',
+    {
+      config: { access: PUBLIC },
+      schema: { summary: 'Check readiness', response: { 200: z.object({ ready: z.boolean() }) } },
+    },
+    () => context.db.queryRow(sql`select true as ready`),
+  );
+  api.get('/openapi.json', { config: { access: PUBLIC }, schema: { hide: true } }, () =>
+    api.swagger(),
+  );
+  for (const registerRoutes of context.features.flatMap((feature) => feature.routes ?? [])) {
+    await api.register(async (scope) => registerRoutes(scope, context));
+  }
+}

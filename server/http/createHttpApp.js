@@ -1,0 +1,66 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { NotFoundError } from '../core/errors.js';
+import { handleError } from './errorHandler.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+// PostgreSQL errors quote row values in `detail`, so only these fields are logged.
+function serializeError({ name, message, code, stack }) {
+  return { type: name, message, code, stack };
+}
+
+// URLs can hold link tokens and searched names, so only the route's pattern is logged.
+function serializeRequest(request) {
+  return { method: request.method, route: request.routeOptions?.url };
+}
+
+export async function createHttpApp(settings) {
+  const app = Fastify({
+    logger: {
+      level: settings.logLevel,
+      stream: settings.logStream,
+      serializers: { err: serializeError, req: serializeRequest },
+    },
+    disableRequestLogging: true,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies ?? false,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new NotFoundError();
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // The browser's QR decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(cors, {
+    origin: settings.appOrigins ?? [settings.publicUrl],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['server-time', 'content-disposition'],
+    maxAge: 3600,
+  });
+  return app;
+}

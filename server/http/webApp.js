@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import { NotFoundError } from '../core/errors.js';
+
+export const PRODUCTION_WEB_DIRECTORY = fileURLToPath(new URL('../../dist', import.meta.url));
+
+// Expo puts a content hash in the name of every file under these two directories.
+const HASHED_FILE_PATH = /^(_expo|assets)\//;
+const RESERVED_PATH = /^(api|dev)(\/|$)/;
+const FILE_EXTENSION = /\.\w+$/;
+
+/** Serves the web export. Any path that is not a file is a screen, and gets index.html. */
+export async function registerWebApp(app, { webDirectory }) {
+  await app.register(fastifyStatic, { root: webDirectory, serve: false, preCompressed: true });
+  app.get('/*', (request, reply) => {
+    const path = request.params['*'];
+    if (RESERVED_PATH.test(path)) throw new NotFoundError();
+    if (HASHED_FILE_PATH.test(path))
+      return reply.sendFile(path, { maxAge: '365d', immutable: true });
+    return reply.sendFile(FILE_EXTENSION.test(path) ? path : 'index.html');
+  });
+}

@@ -1,0 +1,3 @@
+import { mailMessage, pushMessage } from './deliveryJobs.js';
+
+export const messagesFeature = { jobs: { pushMessage, mailMessage } };

@@ -1,0 +1,22 @@
+import { enqueueJobs, JOB_PRIORITY } from '../core/jobs.js';
+import { getUserRoom } from '../core/rooms.js';
+import { sql } from '../core/sql.js';
+
+/**
+ * Puts one message in each user's inbox and enqueues its push, and its e-mail if `byEmail`.
+ * Null, repeated and deleted users are skipped. The text must not name any person.
+ */
+export async function sendMessage(tx, userIds, { title, body, path = null, byEmail = false }) {
+  const messages = await tx.queryRows(sql`
+    insert into messages (user_id, title, body, path, created_at)
+    select id, ${title}, ${body}, ${path}, ${tx.now} from users
+    where id = any(${userIds}::uuid[]) and deleted_at is null
+    returning id, user_id,
+      exists (select from device_tokens d where d.user_id = messages.user_id) as has_device`);
+
+  const pushIds = messages.filter((message) => message.hasDevice).map((message) => message.id);
+  const mailIds = byEmail ? messages.map((message) => message.id) : [];
+  await enqueueJobs(tx, 'pushMessage', pushIds);
+  await enqueueJobs(tx, 'mailMessage', mailIds, JOB_PRIORITY.low);
+  for (const { userId } of messages) tx.sendHint(getUserRoom(userId), 'inbox');
+}

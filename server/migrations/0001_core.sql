@@ -1,0 +1,16 @@
+create extension if not exists unaccent;
+
+-- Fixed-window counters for limits that must hold across server processes.
+create table attempt_counters (
+  key_hash bytea primary key,
+  attempt_count integer not null,
+  expires_at timestamptz not null
+);
+create index on attempt_counters (expires_at);
+
+-- Required by @socket.io/postgres-adapter for payloads above the NOTIFY size limit.
+create table socket_io_attachments (
+  id bigserial unique,
+  created_at timestamptz default now(),
+  payload bytea
+);

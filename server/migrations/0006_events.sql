@@ -1,0 +1,43 @@
+create table events (
+  id uuid primary key default gen_random_uuid(),
+  venue_id uuid not null references venues,
+  title text not null,
+  description text not null default '',
+  genres text[] not null,
+  status text not null default 'draft' check (status in ('draft', 'published', 'cancelled', 'ended')),
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  -- Derived from the times and the venue's zone on write, so reads do no zone arithmetic.
+  starts_local text not null,
+  ends_local text not null,
+  night date not null,
+  tonight_from timestamptz not null,
+  waitlist_enabled boolean not null default true,
+  last_call_at timestamptz,
+  orders_paused boolean not null default false,
+  -- Entry price at the door. Null means the current price of the cheapest Cover pass type.
+  door_price integer check (door_price >= 0)
+);
+create index on events (venue_id, night);
+create index on events (ends_at) where status = 'published';
+
+create table pass_types (
+  id uuid primary key default gen_random_uuid(),
+  venue_id uuid not null references venues,
+  event_id uuid not null references events,
+  kind text not null check (kind in ('cover', 'bypass', 'vip', 'girls_night')),
+  base_price integer not null check (base_price >= 0),
+  stock integer not null,
+  sold integer not null default 0,
+  dynamic boolean not null,
+  max_price integer check (max_price >= base_price and max_price % 50 = 0),
+  comp_drinks integer not null check (comp_drinks >= 0),
+  check (sold between 0 and stock)
+) with (fillfactor = 70);
+create index on pass_types (event_id);
+
+-- One row per event. Its row lock serializes that event's admissions.
+create table door_counts (
+  event_id uuid primary key references events,
+  inside integer not null default 0 check (inside >= 0)
+) with (fillfactor = 70);

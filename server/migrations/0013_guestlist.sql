@@ -1,0 +1,14 @@
+create table guestlist_entries (
+  id uuid primary key default gen_random_uuid(),
+  venue_id uuid not null references venues,
+  event_id uuid not null references events,
+  -- Null for a house name.
+  promoter_id uuid references memberships,
+  guest_name text not null,
+  search_name text not null,
+  party_size integer not null check (party_size > 0),
+  arrived_count integer not null default 0 check (arrived_count between 0 and party_size),
+  created_at timestamptz not null
+);
+create index on guestlist_entries (event_id, search_name);
+create index on guestlist_entries (promoter_id, event_id);

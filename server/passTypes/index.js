@@ -1,0 +1,3 @@
+import { registerPassTypeRoutes } from './routes.js';
+
+export const passTypesFeature = { routes: [registerPassTypeRoutes] };

@@ -1,0 +1,4 @@
+import { registerStaffRoutes } from './routes.js';
+import { listStaffRooms } from './staffRooms.js';
+
+export const staffFeature = { routes: [registerStaffRoutes], listRooms: listStaffRooms };

@@ -1,0 +1,48 @@
+import { ROLE_LABELS } from '../../rules/roles.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../rules/time.js';
+import { logActivity } from '../activity/logActivity.js';
+import { consumeAttempt, releaseAttempt } from '../core/attempts.js';
+import { ValidationError } from '../core/errors.js';
+import { generateCode } from '../core/secrets.js';
+import { sql } from '../core/sql.js';
+
+const INVITE_CODE_LENGTH = 10;
+const INVITE_LIFETIME_MS = 7 * DAY_MS;
+const GUESS_LIMIT = { limit: 10, windowMs: 15 * MINUTE_MS };
+
+export function createInvite({ db, clock }, { user, venueId, role, commissionPct }) {
+  return db.queryRow(sql`
+    insert into invites (venue_id, code, role, commission_pct, created_by, expires_at)
+    values (${venueId}, ${generateCode(INVITE_CODE_LENGTH)}, ${role}, ${commissionPct}, ${user.id},
+      ${addMilliseconds(clock.now(), INVITE_LIFETIME_MS)})
+    returning *`);
+}
+
+export async function redeemInvite(context, { user, code }) {
+  const attempt = { key: `inviteGuess:${user.id}`, ...GUESS_LIMIT };
+  await consumeAttempt(context, attempt);
+  const membership = await context.db.runTransaction(async (tx) => {
+    const invite = await tx.queryRow(
+      sql`delete from invites where code = ${code} and expires_at > ${tx.now} returning *`,
+    );
+    if (!invite) {
+      throw new ValidationError({ code: 'That invite code is wrong, already used or expired.' });
+    }
+    await logActivity(tx, {
+      venueId: invite.venueId,
+      actorId: invite.createdBy,
+      subjectId: user.id,
+      action: 'role_change',
+      summary: `Added to the team as ${ROLE_LABELS[invite.role]}`,
+    });
+    tx.refreshRooms(user.id);
+    return tx.queryRow(sql`
+      insert into memberships (user_id, venue_id, role, commission_pct)
+      values (${user.id}, ${invite.venueId}, ${invite.role}, ${invite.commissionPct})
+      on conflict (user_id, venue_id, role)
+        do update set active = true, commission_pct = excluded.commission_pct
+      returning *`);
+  });
+  await releaseAttempt(context, attempt);
+  return membership;
+}

@@ -1,0 +1,32 @@
+import closeWithGrace from 'close-with-grace';
+import { buildServer } from './buildServer.js';
+import { createSmtpMail } from './core/mail.js';
+import { readSettings, SettingsError } from './core/settings.js';
+import { PRODUCTION_WEB_DIRECTORY, registerWebApp } from './http/webApp.js';
+
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
+function readSettingsOrExit() {
+  try {
+    return readSettings(process.env);
+  } catch (error) {
+    if (!(error instanceof SettingsError)) throw error;
+    console.error(error.message);
+    return process.exit(1);
+  }
+}
+
+/** Runs the production server until SIGTERM or SIGINT. Both adapters are optional. */
+export async function startServer({ billing, push } = {}) {
+  const settings = readSettingsOrExit();
+  const mail = createSmtpMail(settings);
+  const clock = { now: () => new Date() };
+  const { app } = await buildServer({ settings, services: { clock, mail, billing, push } });
+  app.register(registerWebApp, { webDirectory: PRODUCTION_WEB_DIRECTORY });
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
+    if (err) app.log.error({ err }, 'Shutting down after an uncaught error');
+    await app.close();
+    mail.close();
+  });
+  await app.listen({ port: settings.port, host: settings.host });
+}

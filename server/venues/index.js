@@ -1,0 +1,3 @@
+import { registerVenueRoutes } from './routes.js';
+
+export const venuesFeature = { routes: [registerVenueRoutes] };
