@@ -13,10 +13,7 @@ export function registerAuthRoutes(app, context) {
       body: codeRequestBody,
       response: noContentResponse,
     },
-    async handler(request, reply) {
-      await requestSignInCode(context, { ...request.body, callerAddress: request.ip });
-      return reply.code(204).send();
-    },
+    handler: ({ body, ip }) => requestSignInCode(context, { ...body, callerAddress: ip }),
   });
 
   app.post('/auth/verify', {
@@ -42,9 +39,6 @@ export function registerAuthRoutes(app, context) {
   app.post('/auth/sign-out', {
     config: { access: SIGNED_IN },
     schema: { summary: 'End this session', response: noContentResponse },
-    async handler({ user }, reply) {
-      await context.db.runTransaction((tx) => deleteSession(tx, user));
-      return reply.code(204).send();
-    },
+    handler: ({ user }) => context.db.runTransaction((tx) => deleteSession(tx, user)),
   });
 }

@@ -1,4 +1,5 @@
-import { sql } from '../core/sql.js';
+import { ValidationError } from '../core/errors.js';
+import { buildAssignments, sql } from '../core/sql.js';
 
 export async function getProfile(db, userId) {
   const user = await db.queryRow(sql`
@@ -10,4 +11,10 @@ export async function getProfile(db, userId) {
     where m.user_id = ${userId} and m.active
     order by v.name, array_position(array['manager', 'door', 'bar', 'promoter'], m.role)`);
   return { ...user, memberships };
+}
+
+export async function updateProfile(db, user, { dob = user.dob, ...fields }) {
+  if (dob !== user.dob) throw new ValidationError({ dob: "Your date of birth can't be changed." });
+  await db.execute(sql`update users set ${buildAssignments(fields)} where id = ${user.id}`);
+  return getProfile(db, user.id);
 }

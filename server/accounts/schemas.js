@@ -7,7 +7,10 @@ const emailSchema = z
   .toLowerCase()
   .max(254)
   .pipe(z.email('Enter a valid e-mail address.'));
-export const nameSchema = createTextSchema(80);
+const nameSchema = createTextSchema(80);
+const phoneSchema = createTextSchema(30, 0)
+  .regex(/^(\(?\+?[\d\s\p{Pd}()./]{5,})?$/u, 'Enter a valid phone number.')
+  .transform((phone) => phone || null);
 
 export const codeRequestBody = z.object({ email: emailSchema });
 
@@ -49,3 +52,7 @@ export const sessionReply = z.object({
   user: userReply,
   isNewUser: z.boolean(),
 });
+
+export const profileBody = z
+  .object({ name: nameSchema, phone: phoneSchema.nullable(), dob: dateSchema })
+  .partial();

@@ -32,7 +32,7 @@ export async function confirmCheckout(context, { quoteId, providerRef, user }) {
     throw new ConflictError('checkout_required', "This purchase hasn't been started.");
   const outcome = await resolveOutcome(context, sale, providerRef);
   if (outcome.status !== 'fulfilled') return outcome;
-  const goods = await sale.product.describe(context.db, {
+  const goods = await sale.product.describe?.(context.db, {
     ...sale,
     user,
     now: context.clock.now(),

@@ -14,7 +14,7 @@
  *   Runs at checkout, before any money moves.
  * fulfil(tx, { quote, event, payment })
  *   Creates the goods, with `quote.refId` as their id. If it throws, the charge is refunded.
- * describe(db, { quote, event, payment, user, now })
+ * describe?(db, { quote, event, payment, user, now })
  *   Returns the goods for the confirm reply, matching `replyFields`, an object of zod schemas.
  * reverse?(tx, { event, reason, actorId })
  *   Refunds every unused item of a cancelled event without messaging anyone, and returns the ids of

@@ -32,3 +32,5 @@ export function createConfirmReply(products) {
     .partial()
     .extend({ status: z.enum(['fulfilled', 'refunded', 'pending', 'failed']) });
 }
+
+export const tenderSchema = z.enum(['card', 'cash']);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './schemas.js';
 
 export const PAGE_SIZE = 50;
 
@@ -28,3 +29,11 @@ export function buildPage(rows, getSortKey, pageSize = PAGE_SIZE) {
     next: Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url'),
   };
 }
+
+/** The reply for a list that is bounded and so has one page. */
+export function buildList(items) {
+  return { items, next: null };
+}
+
+/** The cursor of a list that is ordered by a time, then by id. */
+export const timeCursorSchema = createCursorSchema(z.iso.datetime().startsWith('2'), idSchema);

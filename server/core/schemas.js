@@ -57,5 +57,13 @@ export const dateSchema = z.iso
   .date('Enter a valid date.')
   .refine((date) => date >= '1900' && date < '2200', 'Enter a valid date.');
 export const typedCodeSchema = createTextSchema(64).overwrite(normalizeCode);
-export const reasonSchema = createTextSchema(200);
+export const reasonBody = z.object({ reason: createTextSchema(200) });
+export const searchTextSchema = createTextSchema(120, 0).optional();
 export const noContentResponse = { 204: z.undefined().describe('No content') };
+export const codeBody = z.object({ code: typedCodeSchema });
+export const overrideBody = z.object({
+  override: z
+    .boolean()
+    .default(false)
+    .describe('Admit although the venue is full or others are ahead'),
+});

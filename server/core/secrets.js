@@ -5,7 +5,7 @@ const SIGNATURE_LENGTH = 22;
 const QR_PATTERN =
   /^(?<purpose>pass|comp|table)\.(?<id>[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.(?<signature>[\w-]{22})$/;
 
-/** 256 random bits, safe in a URL: for sessions, links and QR secrets. */
+/** 256 random bits, safe in a URL: for sessions and QR secrets. */
 export function generateToken() {
   return randomBytes(32).toString('base64url');
 }
@@ -13,6 +13,11 @@ export function generateToken() {
 /** A random code that a person can read out and type. */
 export function generateCode(length = TYPED_CODE_LENGTH) {
   return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+}
+
+/** About 140 random bits, for a link that carries a pass or a seat. */
+export function generateLinkCode() {
+  return generateCode(32);
 }
 
 export function hashSecret(secret) {

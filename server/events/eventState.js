@@ -1,8 +1,15 @@
-import { addMilliseconds, calculateAge, HOUR_MS } from '../../rules/time.js';
+import {
+  addMilliseconds,
+  calculateAge,
+  formatDate,
+  formatTime,
+  HOUR_MS,
+} from '../../rules/time.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
+import { toLocalIso } from '../core/zonedTime.js';
 
-export const DOORS_OPEN_LEAD_MS = 2 * HOUR_MS;
+const DOORS_OPEN_LEAD_MS = 2 * HOUR_MS;
 
 // An event with its venue's settings and head count. Hot paths join these into their own query.
 export const eventColumns = sql`
@@ -26,7 +33,7 @@ export function getEventStatus(event, now) {
   return event.status === 'published' && now >= event.endsAt ? 'ended' : event.status;
 }
 
-export function getDoorsOpenAt(event) {
+function getDoorsOpenAt(event) {
   return addMilliseconds(event.startsAt, -DOORS_OPEN_LEAD_MS);
 }
 
@@ -45,6 +52,22 @@ export function assertEventOpen(event, now) {
   if (status === 'cancelled')
     throw new ConflictError('event_cancelled', 'This event was cancelled.');
   if (status === 'ended') throw new ConflictError('event_ended', 'This event has ended.');
+}
+
+export function assertEventEditable(event, now) {
+  if (event.status !== 'draft') assertEventOpen(event, now);
+}
+
+export function describeDoorsOpen(event, now) {
+  const doorsOpenAt = getDoorsOpenAt(event);
+  const localTime = toLocalIso(doorsOpenAt, event.timezone);
+  const dateSuffix = doorsOpenAt - now > 12 * HOUR_MS ? ` on ${formatDate(localTime)}` : '';
+  return `Doors open at ${formatTime(localTime)}${dateSuffix}`;
+}
+
+export function assertEventLive(event, now) {
+  assertEventOpen(event, now);
+  if (!isEventLive(event, now)) throw new ConflictError('too_early', describeDoorsOpen(event, now));
 }
 
 export function assertEntryAge(event, user) {

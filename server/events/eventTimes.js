@@ -4,18 +4,15 @@ import { toLocalIso } from '../core/zonedTime.js';
 
 const NIGHT_END_HOUR = 6;
 
-/** An ISO time without an offset is wall time in `timezone`. */
-export function parseVenueTime(isoTime, timezone) {
-  return DateTime.fromISO(isoTime, { zone: timezone }).toJSDate();
+/** Local midnight of the night that `instant` belongs to: before 06:00 that is the day before. */
+export function getNightStart(instant, timezone) {
+  const localTime = DateTime.fromJSDate(instant, { zone: timezone });
+  return localTime.minus({ days: localTime.hour < NIGHT_END_HOUR ? 1 : 0 }).startOf('day');
 }
 
 /** Returns every time column of an event, from its start and end instants. */
 export function calculateEventTimes({ startsAt, endsAt }, timezone) {
-  if (endsAt <= startsAt) throw new ValidationError({ endsAt: 'The end must be after the start.' });
-  const start = DateTime.fromJSDate(startsAt, { zone: timezone });
-  const nightStart = (start.hour < NIGHT_END_HOUR ? start.minus({ days: 1 }) : start).startOf(
-    'day',
-  );
+  const nightStart = getNightStart(startsAt, timezone);
   return {
     startsAt,
     endsAt,
@@ -25,4 +22,20 @@ export function calculateEventTimes({ startsAt, endsAt }, timezone) {
     // "Starts before 06:00 tomorrow" first holds at local midnight on the event's night.
     tonightFrom: nightStart.toJSDate(),
   };
+}
+
+/**
+ * Reads the times in a request's `fields`, where a time without an offset is the venue's wall time.
+ * `current` gives the `timezone` and the value of any time that the request leaves out.
+ */
+export function parseEventTimes(fields, current) {
+  const [startsAt, endsAt, lastCallAt] = ['startsAt', 'endsAt', 'lastCallAt'].map((name) => {
+    if (fields[name] === undefined) return current[name];
+    return fields[name] && DateTime.fromISO(fields[name], { zone: current.timezone }).toJSDate();
+  });
+  if (endsAt <= startsAt) throw new ValidationError({ endsAt: 'The end must be after the start.' });
+  if (lastCallAt && (lastCallAt < startsAt || lastCallAt > endsAt)) {
+    throw new ValidationError({ lastCallAt: 'Last call must be between the start and the end.' });
+  }
+  return { ...calculateEventTimes({ startsAt, endsAt }, current.timezone), lastCallAt };
 }

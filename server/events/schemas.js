@@ -34,3 +34,20 @@ export const eventReply = z.object({
   doorPrice: z.number().nullable(),
   lastCallAt: z.string().nullable(),
 });
+
+export const managedEventReply = eventReply.extend({
+  passTypeCount: z.number(),
+  sold: z.number(),
+  stock: z.number(),
+});
+
+export const copyEventBody = z.object({
+  startsAt: venueTimeSchema,
+  weekCount: z.int().min(1).max(26).default(1),
+});
+
+export const cancellationPreviewReply = z.object({
+  peopleCount: z.number(),
+  refundAmount: z.number(),
+  usedPassCount: z.number(),
+});

@@ -12,11 +12,19 @@ import { authorizeRequest } from './authorize.js';
 const ACCOUNT_REQUEST_LIMIT = 2000;
 const ADDRESS_REQUEST_LIMIT = 10_000;
 
+function replyWithNoContent(handler) {
+  return async (request, reply) => {
+    await handler(request);
+    return reply.code(204).send();
+  };
+}
+
 // A route without an access rule stops the server from starting. Path parameters default to UUIDs.
 function completeRoute(route) {
   const access = route.config?.access;
   if (!access) throw new Error(`Route ${route.method} ${route.url} has no config.access`);
   const parameterEntries = [...route.url.matchAll(/:(\w+)/g)].map(([, name]) => [name, idSchema]);
+  if (route.schema?.response?.[204]) route.handler = replyWithNoContent(route.handler);
   route.schema = {
     ...(parameterEntries.length > 0 && { params: z.object(Object.fromEntries(parameterEntries)) }),
     security: ['public', 'optional'].includes(access.type) ? [] : [{ session: [] }],

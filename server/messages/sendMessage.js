@@ -7,6 +7,7 @@ import { sql } from '../core/sql.js';
  * Null, repeated and deleted users are skipped. The text must not name any person.
  */
 export async function sendMessage(tx, userIds, { title, body, path = null, byEmail = false }) {
+  if (userIds.length === 0) return;
   const messages = await tx.queryRows(sql`
     insert into messages (user_id, title, body, path, created_at)
     select id, ${title}, ${body}, ${path}, ${tx.now} from users

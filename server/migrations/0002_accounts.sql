@@ -3,6 +3,7 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text unique,
   name text,
+  search_name text generated always as (normalize_name(name)) stored,
   phone text,
   dob date,
   password_hash text,
@@ -11,6 +12,7 @@ create table users (
   check (deleted_at is not null or num_nulls(email, name, dob) = 0),
   check (deleted_at is null or num_nonnulls(email, name, phone, dob, password_hash) = 0)
 );
+create index on users using gin (search_name gin_trgm_ops);
 
 create table sessions (
   token_hash bytea primary key,

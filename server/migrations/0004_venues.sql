@@ -10,6 +10,8 @@ create table venues (
   capacity integer not null check (capacity > 0),
   genres text[] not null,
   photo_urls text[] not null default '{}',
+  -- The menu's category order. Categories that are not listed come last.
+  menu_categories text[] not null default '{}',
   payout_account_id text,
   min_age integer not null default 18 check (min_age in (18, 21)),
   drinking_age integer not null default 21 check (drinking_age in (18, 21)),

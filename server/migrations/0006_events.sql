@@ -12,6 +12,11 @@ create table events (
   ends_local text not null,
   night date not null,
   tonight_from timestamptz not null,
+  -- Copied from the venue by the triggers below, so that the feed filters on one table.
+  city_key text not null,
+  lat double precision not null,
+  lng double precision not null,
+  search_name text not null,
   waitlist_enabled boolean not null default true,
   last_call_at timestamptz,
   orders_paused boolean not null default false,
@@ -19,7 +24,31 @@ create table events (
   door_price integer check (door_price >= 0)
 );
 create index on events (venue_id, night);
+create index on events (venue_id, ends_at);
 create index on events (ends_at) where status = 'published';
+create index on events (starts_at, id) where status = 'published';
+create index on events (city_key, starts_at, id) where status = 'published';
+create index on events (lat, lng, starts_at) where status = 'published';
+
+create function copy_venue_to_event() returns trigger language plpgsql as $$
+begin
+  select normalize_name(city), lat, lng, normalize_name(new.title || ' ' || name)
+  into new.city_key, new.lat, new.lng, new.search_name
+  from venues where id = new.venue_id;
+  return new;
+end $$;
+
+create trigger copy_venue before insert or update of title on events
+  for each row execute function copy_venue_to_event();
+
+create function refresh_venue_events() returns trigger language plpgsql as $$
+begin
+  update events set title = title where venue_id = new.id and status in ('draft', 'published');
+  return null;
+end $$;
+
+create trigger refresh_events after update of name, city, lat, lng on venues
+  for each row execute function refresh_venue_events();
 
 create table pass_types (
   id uuid primary key default gen_random_uuid(),
@@ -41,3 +70,10 @@ create table door_counts (
   event_id uuid primary key references events,
   inside integer not null default 0 check (inside >= 0)
 ) with (fillfactor = 70);
+
+-- Guests who asked to be told when a sold-out pass type has stock again.
+create table stock_alerts (
+  pass_type_id uuid not null references pass_types on delete cascade,
+  user_id uuid not null references users,
+  primary key (pass_type_id, user_id)
+);

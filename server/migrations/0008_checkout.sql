@@ -92,3 +92,19 @@ create table refunds (
 );
 create index on refunds (event_id);
 create index on refunds (venue_id) where status = 'pending';
+
+-- Every movement of money: sales are positive, refunds negative. All reports and exports read this.
+create view ledger_entries as
+select entry.*, entry.amount - entry.tip as revenue, p.id as payment_id, p.event_id, p.receipt_number,
+  p.tender, p.staff_id,
+  case
+    when p.channel = 'door' then 'door' when p.ref_type = 'pass' then 'passes'
+    when p.ref_type = 'table' then 'tables' else 'bar'
+  end as category
+from payments p, lateral (
+  select false as is_refund, p.amount, p.fees, p.tip, p.tax, p.settled_at as created_at, null as reason
+  union all
+  select true, -r.amount, -r.fees, -r.tip, -r.tax, r.created_at, r.reason
+  from refunds r where p.refunded_amount > 0 and r.payment_id = p.id
+) entry
+where p.settled_at is not null;

@@ -13,11 +13,9 @@ create table event_promoters (
 
 create table promoter_payouts (
   id uuid primary key default gen_random_uuid(),
-  venue_id uuid not null references venues,
-  event_id uuid not null references events,
-  membership_id uuid not null references memberships,
+  event_promoter_id uuid not null references event_promoters,
   amount bigint not null check (amount > 0),
   recorded_by uuid not null references users,
   created_at timestamptz not null
 );
-create index on promoter_payouts (membership_id, event_id);
+create index on promoter_payouts (event_promoter_id);

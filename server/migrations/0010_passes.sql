@@ -28,6 +28,11 @@ create table passes (
   scanned_at timestamptz,
   scanned_by uuid references users,
   refused_full_at timestamptz,
+  -- For a door pass: the waitlist entry, guestlist entry or door sale that admitted its holder.
+  origin_id uuid,
+  -- The secret of an unclaimed link that hands this pass over.
+  transfer_code text,
+  transfer_expires_at timestamptz,
   created_at timestamptz not null,
   check (status <> 'used' or scanned_at is not null),
   check (status <> 'active' or scanned_at is null)
@@ -37,3 +42,5 @@ create index on passes (event_id);
 create index on passes (user_id, event_id);
 create index on passes (payment_id);
 create index on passes (promoter_id, event_id) where promoter_id is not null;
+create index on passes (origin_id) where origin_id is not null;
+create unique index on passes (transfer_code) where transfer_code is not null;

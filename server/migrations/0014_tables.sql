@@ -8,7 +8,8 @@ create table venue_tables (
   vip_only boolean not null default false,
   deleted_at timestamptz
 );
-create index on venue_tables (venue_id);
+create unique index venue_tables_label_key on venue_tables (venue_id, lower(label))
+  where deleted_at is null;
 
 create table bookings (
   id uuid primary key,
@@ -16,16 +17,19 @@ create table bookings (
   event_id uuid not null references events,
   table_id uuid not null references venue_tables,
   user_id uuid not null references users,
+  -- Null while held, and for VIP seating.
   payment_id uuid references payments,
-  -- The VIP pass that this seat came with.
-  pass_id uuid references passes,
   status text not null check (status in ('held', 'confirmed', 'seated', 'closed', 'refunded')),
   party_size integer not null check (party_size > 0),
   min_spend integer not null,
   credit integer not null check (credit between 0 and min_spend),
   qr_secret text not null,
   code text not null unique,
+  -- The secret of the link by which friends join the booth.
+  share_code text not null unique,
+  guests_can_spend boolean not null default false,
   held_until timestamptz,
+  refused_full_at timestamptz,
   seated_at timestamptz,
   created_at timestamptz not null
 );
@@ -33,3 +37,15 @@ create unique index bookings_one_live on bookings (event_id, table_id)
   where status in ('held', 'confirmed', 'seated');
 create index on bookings (event_id);
 create index on bookings (user_id, event_id);
+
+create table booking_guests (
+  booking_id uuid not null references bookings,
+  user_id uuid not null references users,
+  primary key (booking_id, user_id)
+);
+create index on booking_guests (user_id);
+
+create table vip_seats (
+  pass_id uuid primary key references passes,
+  booking_id uuid not null references bookings
+);

@@ -19,6 +19,7 @@ export const passReply = z.object({
 export const heldPassReply = passReply.extend({
   fee: z.number(),
   scannedAt: z.string().nullable(),
+  hasTransferLink: z.boolean(),
   qr: z.string(),
   code: z.string(),
   compQr: z.string().optional(),
@@ -34,6 +35,7 @@ export async function listHeldPasses(db, holderId, condition) {
   const passes = await db.queryRows(sql`
     select p.id, p.event_id, p.pass_type_id, p.kind, p.status, p.price_paid, p.fee, p.comp_drinks,
       p.comps_remaining, p.scanned_at, p.qr_secret, p.code, p.comp_code, v.timezone,
+      p.transfer_code is not null as has_transfer_link,
       ${eventSummaryJson} as event
     from passes p join events e on e.id = p.event_id join venues v on v.id = e.venue_id
     where p.user_id = ${holderId} and ${condition}

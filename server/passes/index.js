@@ -1,12 +1,45 @@
 import { z } from 'zod';
+import { allowStaff } from '../core/access.js';
+import { reasonBody } from '../core/schemas.js';
 import { sql } from '../core/sql.js';
-import { heldPassReply, listHeldPasses } from './heldPasses.js';
+import { heldPassReply, listHeldPasses, passReply } from './heldPasses.js';
+import { refundPass, refundPassesRefusedAsFull, voidPass } from './managePasses.js';
 import { passProduct } from './passProduct.js';
 
+function registerPassRoutes(app, { db }) {
+  app.post('/passes/:id/refund', {
+    config: { access: allowStaff('passes') },
+    schema: {
+      summary: 'Refund a pass to whoever paid',
+      body: reasonBody,
+      response: { 200: passReply },
+    },
+    handler: ({ user, params, body }) => refundPass(db, { user, passId: params.id, ...body }),
+  });
+
+  app.post('/passes/:id/void', {
+    config: { access: allowStaff('passes') },
+    schema: {
+      summary: 'Void a pass without a refund',
+      body: reasonBody,
+      response: { 200: passReply },
+    },
+    handler: ({ user, params, body }) => voidPass(db, { user, passId: params.id, ...body }),
+  });
+}
+
 export const passesFeature = {
+  routes: [registerPassRoutes],
   products: [passProduct],
+  onEventEnded: refundPassesRefusedAsFull,
   walletFields: { passes: z.array(heldPassReply) },
   async listWalletItems(db, { userId, endsAfter }) {
     return { passes: await listHeldPasses(db, userId, sql`e.ends_at > ${endsAfter}`) };
+  },
+  async listEventHolders(tx, eventId) {
+    const holders = await tx.queryRows(sql`
+      select distinct user_id from passes
+      where event_id = ${eventId} and status in ('active', 'used') and user_id is not null`);
+    return holders.map((holder) => holder.userId);
   },
 };

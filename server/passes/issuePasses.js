@@ -14,7 +14,7 @@ export function generatePassSecrets({ compDrinks }) {
 
 /**
  * Inserts `quantity` passes and returns their ids; it does not touch stock. A door pass has no
- * `passTypeId` and is created used, by passing the admitting staff member as `scannedBy`.
+ * `passTypeId` and is created used, by passing `scannedBy` and its `originId`.
  */
 export async function issuePasses(tx, { event, quantity, firstId = randomUUID(), ...fields }) {
   const {
@@ -38,11 +38,12 @@ export async function issuePasses(tx, { event, quantity, firstId = randomUUID(),
   await tx.execute(sql`
     insert into passes (id, qr_secret, code, comp_code, venue_id, event_id, pass_type_id, user_id,
       payment_id, kind, price_paid, fee, promoter_id, commission_pct, commission, comp_drinks,
-      comps_remaining, status, scanned_by, scanned_at, created_at)
+      comps_remaining, status, scanned_by, scanned_at, origin_id, created_at)
     select secrets.*, ${event.venueId}, ${event.id}, ${passTypeId}, ${userId}, ${paymentId}, ${kind},
       ${unitPrice}, ${unitFee}, ${promoterId}, ${commissionPct},
       ${calculatePercentage(unitPrice, commissionPct)}, ${compDrinks}, ${compDrinks},
-      ${scannedBy ? 'used' : 'active'}, ${scannedBy}, ${scannedBy ? tx.now : null}, ${tx.now}
+      ${scannedBy ? 'used' : 'active'}, ${scannedBy}, ${scannedBy ? tx.now : null},
+      ${fields.originId ?? null}, ${tx.now}
     from json_to_recordset(${JSON.stringify(passes)})
       as secrets (id uuid, "qrSecret" text, code text, "compCode" text)`);
   if (userId) tx.sendHint(getUserRoom(userId), 'wallet');

@@ -5,6 +5,7 @@ import { consumeAttempt, releaseAttempt } from '../core/attempts.js';
 import { ValidationError } from '../core/errors.js';
 import { generateCode } from '../core/secrets.js';
 import { sql } from '../core/sql.js';
+import { upsertMembership } from './memberships.js';
 
 const INVITE_CODE_LENGTH = 10;
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -35,14 +36,18 @@ export async function redeemInvite(context, { user, code }) {
       action: 'role_change',
       summary: `Added to the team as ${ROLE_LABELS[invite.role]}`,
     });
-    tx.refreshRooms(user.id);
-    return tx.queryRow(sql`
-      insert into memberships (user_id, venue_id, role, commission_pct)
-      values (${user.id}, ${invite.venueId}, ${invite.role}, ${invite.commissionPct})
-      on conflict (user_id, venue_id, role)
-        do update set active = true, commission_pct = excluded.commission_pct
-      returning *`);
+    return upsertMembership(tx, { ...invite, userId: user.id });
   });
   await releaseAttempt(context, attempt);
   return membership;
+}
+
+export function listInvites({ db, clock }, venueId) {
+  return db.queryRows(sql`
+    select * from invites where venue_id = ${venueId} and expires_at > ${clock.now()}
+    order by expires_at desc`);
+}
+
+export function deleteInvite(db, inviteId) {
+  return db.execute(sql`delete from invites where id = ${inviteId}`);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLE_LABELS } from '../../rules/roles.js';
-import { createPercentSchema, typedCodeSchema } from '../core/schemas.js';
+import { createPercentSchema } from '../core/schemas.js';
 
 const roleSchema = z.enum(Object.keys(ROLE_LABELS));
 const commissionPctSchema = createPercentSchema(50);
@@ -9,7 +9,6 @@ export const inviteBody = z.object({
   role: roleSchema,
   commissionPct: commissionPctSchema.default(0),
 });
-export const redeemInviteBody = z.object({ code: typedCodeSchema });
 
 export const inviteReply = z.object({
   id: z.string(),
@@ -27,3 +26,9 @@ export const membershipReply = z.object({
   commissionPct: z.number(),
   active: z.boolean(),
 });
+
+export const membershipBody = z
+  .object({ role: roleSchema, commissionPct: commissionPctSchema, active: z.boolean() })
+  .partial();
+
+export const memberReply = membershipReply.extend({ name: z.string(), email: z.string() });

@@ -13,7 +13,7 @@ export const genresSchema = z
 export const venueBody = z.object({
   name: createTextSchema(80),
   addressText: createTextSchema(200),
-  city: createTextSchema(80),
+  city: createTextSchema(80).overwrite((city) => city.replace(/\s+/g, ' ')),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   timezone: createTextSchema(64).refine(
@@ -54,4 +54,5 @@ export const venueReply = publicVenueReply.extend({
   feeFixed: z.number(),
   taxPct: z.number(),
   payoutAccountId: z.string().nullable(),
+  localTime: z.string(),
 });

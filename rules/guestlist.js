@@ -1,0 +1,1 @@
+export const MAX_GUESTLIST_PARTY_SIZE = 50;

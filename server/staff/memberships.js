@@ -1,0 +1,95 @@
+import { ROLE_LABELS } from '../../rules/roles.js';
+import { logActivity } from '../activity/logActivity.js';
+import { ConflictError, NotFoundError } from '../core/errors.js';
+import { getUserRoom } from '../core/rooms.js';
+import { sql } from '../core/sql.js';
+
+export function listMembers(db, venueId) {
+  return db.queryRows(sql`
+    select m.*, u.name, u.email from memberships m join users u on u.id = m.user_id
+    where m.venue_id = ${venueId} and m.active order by u.search_name, m.role`);
+}
+
+export function listSolelyManagedVenues(db, userId) {
+  return db.queryRows(sql`
+    select v.id, v.name from memberships m join venues v on v.id = m.venue_id
+    where m.user_id = ${userId} and m.role = 'manager' and m.active and not exists (
+      select from memberships other
+      where other.venue_id = m.venue_id and other.role = 'manager' and other.active and other.id <> m.id)`);
+}
+
+export function announceAccessChange(tx, userId) {
+  tx.refreshRooms(userId);
+  tx.sendHint(getUserRoom(userId), 'profile');
+}
+
+export function upsertMembership(tx, { userId, venueId, role, commissionPct, active = true }) {
+  announceAccessChange(tx, userId);
+  return tx.queryRow(sql`
+    insert into memberships (user_id, venue_id, role, commission_pct, active)
+    values (${userId}, ${venueId}, ${role}, ${commissionPct}, ${active})
+    on conflict (user_id, venue_id, role)
+      do update set active = excluded.active, commission_pct = excluded.commission_pct
+    returning *`);
+}
+
+function describeChange(before, after) {
+  if (!after.active) return `Removed as ${ROLE_LABELS[before.role]}`;
+  if (!before.active) return `Restored as ${ROLE_LABELS[after.role]}`;
+  if (before.role !== after.role)
+    return `Changed role from ${ROLE_LABELS[before.role]} to ${ROLE_LABELS[after.role]}`;
+  return `Changed commission from ${before.commissionPct}% to ${after.commissionPct}%`;
+}
+
+async function revokeManagerAccess(tx, { userId, venueId }) {
+  const remainingManager = await tx.queryRow(sql`
+    select id from memberships where venue_id = ${venueId} and role = 'manager' and active limit 1`);
+  if (!remainingManager) {
+    throw new ConflictError(
+      'last_manager',
+      'A venue needs a manager. Make someone else a manager first.',
+    );
+  }
+  await tx.execute(sql`delete from invites where venue_id = ${venueId} and created_by = ${userId}`);
+}
+
+/** A role change returns the new role's membership; the old one stays, inactive, with its history. */
+export function updateMembership({ db }, { user, membershipId, fields }) {
+  return db.runTransaction(async (tx) => {
+    // Serializes changes, so that two managers cannot remove each other at once.
+    await tx.execute(sql`select from venues where id = ${user.venueId} for no key update`);
+    const before = await tx.queryRow(sql`
+      select m.* from memberships m join users u on u.id = m.user_id
+      where m.id = ${membershipId} and u.deleted_at is null`);
+    if (!before) throw new NotFoundError('That account has been deleted.');
+    if (Object.entries(fields).every(([name, value]) => before[name] === value)) return before;
+
+    await tx.execute(sql`update memberships set active = false where id = ${membershipId}`);
+    const after = await upsertMembership(tx, { ...before, ...fields });
+    const isStillManager = after.active && after.role === 'manager';
+    if (before.role === 'manager' && !isStillManager) await revokeManagerAccess(tx, before);
+    await logActivity(tx, {
+      venueId: before.venueId,
+      actorId: user.id,
+      subjectId: before.userId,
+      action: 'role_change',
+      summary: describeChange(before, after),
+    });
+    return after;
+  });
+}
+
+export async function removeUserMemberships(tx, userId) {
+  await tx.execute(sql`
+    select from venues where id in (select venue_id from memberships where user_id = ${userId})
+    order by id for no key update`);
+  const [venue] = await listSolelyManagedVenues(tx, userId);
+  if (venue) {
+    throw new ConflictError(
+      'last_manager',
+      `You are the only manager of ${venue.name}. Hand it over or close it first.`,
+    );
+  }
+  await tx.execute(sql`update memberships set active = false where user_id = ${userId}`);
+  await tx.execute(sql`delete from invites where created_by = ${userId}`);
+}

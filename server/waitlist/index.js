@@ -1,0 +1,20 @@
+import { getWaitlistRoom } from '../core/rooms.js';
+import { sql } from '../core/sql.js';
+import { partyEntryProduct } from './admitParty.js';
+import { closeEntries, closeLine, recordTimedOutCalls } from './lineChanges.js';
+import { registerDoorWaitlistRoutes, registerGuestWaitlistRoutes } from './routes.js';
+
+export const waitlistFeature = {
+  routes: [registerGuestWaitlistRoutes, registerDoorWaitlistRoutes],
+  products: [partyEntryProduct],
+  sweeps: [recordTimedOutCalls],
+  onEventCancelled: closeLine,
+  onEventEnded: closeLine,
+  onWaitlistDisabled: closeLine,
+  onAccountDeleted: (tx, userId) => closeEntries(tx, 'left', sql`user_id = ${userId}`),
+  async listRooms(db, userId) {
+    const entries = await db.queryRows(sql`
+      select event_id from waitlist_entries where user_id = ${userId} and status in ('waiting', 'called')`);
+    return entries.map((entry) => getWaitlistRoom(entry.eventId));
+  },
+};
