@@ -13,7 +13,7 @@ import { features } from './features.js';
 import { registerApi } from './http/api.js';
 import { createHttpApp } from './http/createHttpApp.js';
 
-const REQUEST_POOL_SIZE = 12;
+const DEFAULT_POOL_SIZE = 12;
 
 async function findSessionRooms(context, token) {
   const userId = await findSessionUserId(context.db, token);
@@ -37,10 +37,10 @@ async function startBackgroundTasks(context) {
 export async function buildServer({ settings, services }) {
   const app = await createHttpApp(settings);
   const { log } = app;
-  const { databaseUrl } = settings;
+  const { databaseUrl, databasePoolSize = DEFAULT_POOL_SIZE } = settings;
   await migrateDatabase({ databaseUrl, log });
 
-  const pool = createPool({ databaseUrl, log, max: REQUEST_POOL_SIZE });
+  const pool = createPool({ databaseUrl, log, max: databasePoolSize });
   const live = createLiveServer({
     httpServer: app.server,
     databaseUrl,

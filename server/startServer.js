@@ -1,10 +1,8 @@
-import closeWithGrace from 'close-with-grace';
 import { buildServer } from './buildServer.js';
 import { createSmtpMail } from './core/mail.js';
 import { readSettings, SettingsError } from './core/settings.js';
+import { registerShutdownHandlers } from './core/shutdown.js';
 import { PRODUCTION_WEB_DIRECTORY, registerWebApp } from './http/webApp.js';
-
-const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 function readSettingsOrExit() {
   try {
@@ -23,10 +21,12 @@ export async function startServer({ billing, push } = {}) {
   const clock = { now: () => new Date() };
   const { app } = await buildServer({ settings, services: { clock, mail, billing, push } });
   app.register(registerWebApp, { webDirectory: PRODUCTION_WEB_DIRECTORY });
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
-    if (err) app.log.error({ err }, 'Shutting down after an uncaught error');
-    await app.close();
-    mail.close();
+  registerShutdownHandlers({
+    log: app.log,
+    async close() {
+      await app.close();
+      mail.close();
+    },
   });
   await app.listen({ port: settings.port, host: settings.host });
 }

@@ -1,4 +1,4 @@
-import closeWithGrace from 'close-with-grace';
+import { registerShutdownHandlers } from '../../server/core/shutdown.js';
 import { prepareDevDatabase } from './databases.js';
 import { exitIfUnreachable } from './exitIfUnreachable.js';
 import { printSignInCode } from './printSignInCode.js';
@@ -9,8 +9,5 @@ const server = await startDevServer({
   port: Number(process.env.PORT ?? 4000),
   onMail: printSignInCode,
 });
-closeWithGrace({ delay: 30_000 }, async ({ err }) => {
-  if (err) console.error(err);
-  await server.close();
-});
+registerShutdownHandlers({ log: console, close: server.close });
 console.log(`API: ${server.url}/api\nDev desk: ${server.url}/dev`);

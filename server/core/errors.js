@@ -39,6 +39,12 @@ export class ConflictError extends ApiError {
   }
 }
 
+export class PayloadTooLargeError extends ApiError {
+  constructor() {
+    super(413, 'too_large', 'That is too large to send.');
+  }
+}
+
 export class RateLimitError extends ApiError {
   constructor(message = 'Too many tries. Wait a few minutes and try again.') {
     super(429, 'rate_limited', message);

@@ -36,4 +36,7 @@ export function buildList(items) {
 }
 
 /** The cursor of a list that is ordered by a time, then by id. */
-export const timeCursorSchema = createCursorSchema(z.iso.datetime().startsWith('2'), idSchema);
+export const timeCursorSchema = createCursorSchema(
+  z.iso.datetime().startsWith('2').max(30),
+  idSchema,
+);

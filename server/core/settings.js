@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MAX_PORT = 65_535;
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string('is not set').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z
@@ -9,7 +11,14 @@ const environmentSchema = z.object({
   PUBLIC_URL: z
     .string('is not set')
     .pipe(z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })),
-  PORT: z.string('is not set').regex(/^\d{1,5}$/, 'must be a port number'),
+  PORT: z
+    .string('is not set')
+    .refine((port) => /^\d+$/.test(port) && Number(port) <= MAX_PORT, 'must be a port number'),
+  DATABASE_POOL_SIZE: z
+    .string()
+    .regex(/^[1-9]\d*$/, 'must be a positive integer')
+    .transform(Number)
+    .optional(),
   HOST: z.string().default('0.0.0.0'),
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z
@@ -28,6 +37,7 @@ export function readSettings(environment) {
   }
   return {
     databaseUrl: data.DATABASE_URL,
+    databasePoolSize: data.DATABASE_POOL_SIZE,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     publicUrl: new URL(data.PUBLIC_URL).origin,

@@ -7,6 +7,7 @@ import { RateLimitError } from '../core/errors.js';
 import { idSchema } from '../core/schemas.js';
 import { sql } from '../core/sql.js';
 import { authorizeRequest } from './authorize.js';
+import { configureJsonBodies } from './jsonBodies.js';
 
 // Per process and per second. A whole club shares one address, so the address limit is far higher.
 const ACCOUNT_REQUEST_LIMIT = 2000;
@@ -32,17 +33,6 @@ function completeRoute(route) {
   };
 }
 
-function acceptEmptyBodies(api) {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    parseJson(request, body || '{}', done),
-  );
-  api.addHook('preValidation', (request, _reply, done) => {
-    request.body ??= {};
-    done();
-  });
-}
-
 export async function registerApi(api, { context }) {
   api.addHook('onRoute', completeRoute);
   await api.register(swagger, {
@@ -58,7 +48,7 @@ export async function registerApi(api, { context }) {
     timeWindow: 1000,
     errorResponseBuilder: () => new RateLimitError('Too many requests. Wait a moment.'),
   });
-  acceptEmptyBodies(api);
+  configureJsonBodies(api);
   api.decorateRequest('user', null);
   api.addHook('onRequest', async (request, reply) => {
     // The app's countdowns follow this header, never the phone's clock.

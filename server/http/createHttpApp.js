@@ -18,6 +18,19 @@ function serializeRequest(request) {
   return { method: request.method, route: request.routeOptions?.url };
 }
 
+// Closing the server closes only idle connections. One with a request in flight would otherwise be
+// kept alive afterwards, and delay the shutdown until its keep-alive timeout.
+function closeConnectionsOnShutdown(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function createHttpApp(settings) {
   const app = Fastify({
     logger: {
@@ -30,7 +43,10 @@ export async function createHttpApp(settings) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
   });
+  closeConnectionsOnShutdown(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -23,7 +23,7 @@ export async function fetchSignInCode(server, email) {
 
 /** Returns a signed-in HTTP client that also has `user` and `token`. */
 export function createUserClient(server, { token, user }) {
-  return { ...createHttpClient(`${server.url}/api`, token), token, user };
+  return { ...createHttpClient(`${server.url}/api`, token, server.fetchResponse), token, user };
 }
 
 export async function signUp(server, profile = {}) {

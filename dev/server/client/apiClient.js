@@ -12,10 +12,10 @@ export class HttpError extends Error {
  * An HTTP client for demo data, tests and benchmarks. `get`, `post` and the rest return the body or
  * throw an HttpError; `request` returns `{ status, headers, body }` for any status.
  */
-export function createHttpClient(baseUrl, token) {
+export function createHttpClient(baseUrl, token, fetchResponse = fetch) {
   async function request(method, path, body, headers) {
     const isJson = body !== undefined && !Buffer.isBuffer(body);
-    const response = await fetch(baseUrl + path, {
+    const response = await fetchResponse(baseUrl + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
@@ -47,7 +47,15 @@ export function createHttpClient(baseUrl, token) {
   };
 }
 
-/** The `server` argument of the other client functions: a signed-out API client and the dev desk. */
-export function connectToServer(url) {
-  return { url, anonymous: createHttpClient(`${url}/api`), desk: createHttpClient(`${url}/dev`) };
+/**
+ * The `server` argument of the other client functions: a signed-out API client and the dev desk.
+ * `fetchResponse` replaces fetch for these and for every user client of this server.
+ */
+export function connectToServer(url, { fetchResponse } = {}) {
+  return {
+    url,
+    fetchResponse,
+    anonymous: createHttpClient(`${url}/api`, null, fetchResponse),
+    desk: createHttpClient(`${url}/dev`, null, fetchResponse),
+  };
 }

@@ -20,6 +20,7 @@ export async function startStandIns({ databaseUrl, log, onMail }) {
   return {
     db,
     state,
+    smtpUrl: mailCatcher.smtpUrl,
     services: {
       clock: { now: () => new Date(Date.now() + state.get().clockOffsetMs) },
       billing: createLedgerBilling({ db, state }),
