@@ -8,9 +8,17 @@ const emailSchema = z
   .max(254)
   .pipe(z.email('Enter a valid e-mail address.'));
 const nameSchema = createTextSchema(80);
+const PHONE_SEPARATORS = /[\s\p{Pd}()./]/gu;
 const phoneSchema = createTextSchema(30, 0)
-  .regex(/^(\(?\+?[\d\s\p{Pd}()./]{5,})?$/u, 'Enter a valid phone number.')
+  // A number copied from a phone's contacts carries invisible direction marks.
+  .overwrite((phone) => phone.replace(/\p{Cf}/gu, ''))
+  .refine(
+    (phone) => phone === '' || /^\+?\d{5,}$/.test(phone.replace(PHONE_SEPARATORS, '')),
+    'Enter a valid phone number.',
+  )
   .transform((phone) => phone || null);
+// Keyboards differ in whether "é" is one code point or two.
+const passwordSchema = z.string().max(200).normalize('NFKC');
 
 export const codeRequestBody = z.object({ email: emailSchema });
 
@@ -19,12 +27,12 @@ export const codeSignInBody = z.object({
   code: typedCodeSchema,
   name: nameSchema.optional(),
   dob: dateSchema.optional(),
-  password: z.string().min(8).max(200).optional(),
+  password: passwordSchema.min(8).optional(),
 });
 
 export const passwordSignInBody = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(200),
+  password: passwordSchema.min(1),
 });
 
 export const userReply = z.object({

@@ -45,7 +45,7 @@ export async function signInWithCode(context, { email, code, name, dob, password
   const passwordHash = password && (await hash(password));
   let isCodeValid = false;
   try {
-    return await context.db.runTransaction(async (tx) => {
+    const session = await context.db.runTransaction(async (tx) => {
       isCodeValid = await spendSignInCode(tx, { email, code });
       if (!isCodeValid) throw new ValidationError({ code: 'That code is wrong or has expired.' });
       const user = await findOrCreateUser(tx, { email, name, dob });
@@ -57,9 +57,16 @@ export async function signInWithCode(context, { email, code, name, dob, password
       }
       return startSession(tx, user);
     });
+    // Only unused codes count towards the limit on requests.
+    await releaseSignInAttempt(context, { ...attempt, type: 'codeRequest' });
+    return session;
   } finally {
     if (isCodeValid) await releaseSignInAttempt(context, attempt);
   }
+}
+
+function createWrongPasswordError() {
+  return new ValidationError({ password: "That e-mail and password don't match." });
 }
 
 export async function signInWithPassword(context, { email, password, callerAddress }) {
@@ -69,8 +76,14 @@ export async function signInWithPassword(context, { email, password, callerAddre
     sql`select id, password_hash from users where email = ${email}`,
   );
   if (!(await verify(user?.passwordHash ?? DUMMY_PASSWORD_HASH, password))) {
-    throw new ValidationError({ password: "That e-mail and password don't match." });
+    throw createWrongPasswordError();
   }
   await releaseSignInAttempt(context, attempt);
-  return context.db.runTransaction((tx) => startSession(tx, { id: user.id, isNewUser: false }));
+  return context.db.runTransaction(async (tx) => {
+    // A reset or deletion during verify() must not be followed by a session for the old password.
+    const unchangedUser = await tx.queryRow(sql`
+      select id from users where id = ${user.id} and password_hash = ${user.passwordHash} for share`);
+    if (!unchangedUser) throw createWrongPasswordError();
+    return startSession(tx, { id: user.id, isNewUser: false });
+  });
 }

@@ -1,11 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
+import { addMilliseconds } from '../../rules/time.js';
 import { enqueueJobs, JOB_PRIORITY } from '../core/jobs.js';
 import { hashSecret } from '../core/secrets.js';
 import { sql } from '../core/sql.js';
-import { consumeSignInAttempt } from './signInLimits.js';
-
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+import { sendMail } from './delivery.js';
+import { CODE_LIFETIME_MS, consumeSignInAttempt } from './signInLimits.js';
 
 function hashCode(email, code) {
   return hashSecret(`${email}:${code}`);
@@ -21,7 +20,8 @@ export async function requestSignInCode(context, { email, callerAddress }) {
   });
 }
 
-export async function sendSignInCode({ db, clock, mail }, codeId) {
+export async function sendSignInCode(context, codeId) {
+  const { db, clock } = context;
   const codeRequest = await db.queryRow(
     sql`select email from sign_in_codes where id = ${codeId} and expires_at > ${clock.now()}`,
   );
@@ -29,7 +29,7 @@ export async function sendSignInCode({ db, clock, mail }, codeId) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await db.execute(sql`
     update sign_in_codes set code_hash = ${hashCode(codeRequest.email, code)} where id = ${codeId}`);
-  await mail.send({
+  await sendMail(context, {
     to: codeRequest.email,
     subject: 'Your Handstamp sign-in code',
     text: `Your code is ${code}\n\nIt works once, for 10 minutes. If you did not ask for it, ignore this e-mail.`,

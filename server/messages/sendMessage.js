@@ -13,9 +13,12 @@ export async function sendMessage(tx, userIds, { title, body, path = null, byEma
     select id, ${title}, ${body}, ${path}, ${tx.now} from users
     where id = any(${userIds}::uuid[]) and deleted_at is null
     returning id, user_id,
-      exists (select from device_tokens d where d.user_id = messages.user_id) as has_device`);
+      array(select d.id from device_tokens d where d.user_id = messages.user_id) as device_ids`);
 
-  const pushIds = messages.filter((message) => message.hasDevice).map((message) => message.id);
+  // One job per device, so that retrying one device does not repeat the push on the others.
+  const pushIds = messages.flatMap(({ id, deviceIds }) =>
+    deviceIds.map((deviceId) => `${id}:${deviceId}`),
+  );
   const mailIds = byEmail ? messages.map((message) => message.id) : [];
   await enqueueJobs(tx, 'pushMessage', pushIds);
   await enqueueJobs(tx, 'mailMessage', mailIds, JOB_PRIORITY.low);

@@ -1,5 +1,6 @@
 create table device_tokens (
-  token text primary key,
+  id uuid primary key default gen_random_uuid(),
+  token text not null unique,
   user_id uuid not null references users,
   -- Signing out ends pushes to that device.
   session_hash bytea not null references sessions on delete cascade,

@@ -1,5 +1,6 @@
 import { listReceiptRows } from '../../rules/receipts.js';
 import { formatDateWithYear, formatTime } from '../../rules/time.js';
+import { sendMail } from '../accounts/delivery.js';
 import { buildPage, PAGE_SIZE } from '../core/pagination.js';
 import { sql } from '../core/sql.js';
 import { toLocalIso } from '../core/zonedTime.js';
@@ -34,7 +35,8 @@ export async function listReceipts(db, condition, [beforeNumber] = [Number.MAX_S
   return buildPage(receipts, (receipt) => [receipt.receiptNumber]);
 }
 
-export async function mailReceipt({ db, mail, settings }, paymentId) {
+export async function mailReceipt(context, paymentId) {
+  const { db, settings } = context;
   const receipt = await findReceipt(db, paymentId);
   if (!receipt.payerEmail) return;
   const lines = [
@@ -46,7 +48,7 @@ export async function mailReceipt({ db, mail, settings }, paymentId) {
     '',
     `Your QR code is in your Wallet: ${settings.publicUrl}/wallet`,
   ];
-  await mail.send({
+  await sendMail(context, {
     to: receipt.payerEmail,
     subject: `Your receipt for ${receipt.eventTitle}`,
     text: lines.join('\n'),
