@@ -7,18 +7,18 @@ import { listTablesForSale } from '../tables/venueTables.js';
 import { buildLineStatsQuery, calculateMeasuredWait } from '../waitlist/lineStats.js';
 import { calculateOccupancyPct } from './feed.js';
 
-/** A draft is visible only to its venue's managers. */
+/** An event that was never published is visible only to its venue's managers. */
 export async function getEventDetail({ db, clock }, { eventId, userId = null }) {
   const now = clock.now();
   const event = await loadEvent(db, eventId);
   const details = await db.queryRow(sql`
-    select e.description, e.genres, v.city, v.photo_urls, line.*,
+    select e.description, e.genres, e.was_published, v.city, v.photo_urls, line.*,
       exists (
         select from memberships
         where user_id = ${userId} and venue_id = v.id and role = 'manager' and active) as is_manager
     from events e join venues v on v.id = e.venue_id, lateral (${buildLineStatsQuery(sql`e.id`, now)}) line
     where e.id = ${eventId}`);
-  if (event.status === 'draft' && !details.isManager)
+  if (!details.wasPublished && !details.isManager)
     throw new NotFoundError("We couldn't find that event.");
 
   const passTypes = await db.queryRows(sql`

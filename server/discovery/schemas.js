@@ -4,32 +4,33 @@ import { createTextSchema, idSchema, searchTextSchema } from '../core/schemas.js
 import { eventReply } from '../events/schemas.js';
 import { passTypeReply } from '../passTypes/schemas.js';
 import { tableReply } from '../tables/schemas.js';
+import { citySchema, latitudeSchema, longitudeSchema } from '../venues/schemas.js';
 
-// Rounding to about a metre keeps extreme values from underflowing in PostgreSQL.
-function createDegreesSchema(limit) {
-  return z.coerce
-    .number()
-    .min(-limit)
-    .max(limit)
-    .overwrite((degrees) => Number(degrees.toFixed(5)))
+// A blank parameter means no filter. Plain coercion would read it as 0.
+function createFilterSchema(schema, convertText = String) {
+  return z
+    .preprocess(
+      (text) => (String(text).trim() === '' ? undefined : convertText(text)),
+      schema.optional(),
+    )
     .optional();
 }
 
 export const feedQuery = z
   .object({
     when: z.enum(['tonight', 'upcoming', 'all']).default('tonight'),
-    city: createTextSchema(80, 0).optional(),
+    city: createFilterSchema(citySchema),
     venueId: idSchema.optional(),
     genre: createTextSchema(400, 0)
       .toLowerCase()
       .describe('One or more, separated by commas')
       .optional(),
-    maxPrice: z.coerce.number().int().min(0).optional(),
-    hasWaitlist: z.stringbool().optional(),
+    maxPrice: createFilterSchema(z.int().min(0), Number),
+    hasWaitlist: createFilterSchema(z.stringbool()),
     q: searchTextSchema,
-    lat: createDegreesSchema(90),
-    lng: createDegreesSchema(180),
-    radiusKm: z.coerce.number().min(0.1).max(500).optional(),
+    lat: createFilterSchema(latitudeSchema, Number),
+    lng: createFilterSchema(longitudeSchema, Number),
+    radiusKm: createFilterSchema(z.number().min(0.1).max(500), Number),
     cursor: timeCursorSchema,
   })
   .refine(

@@ -53,7 +53,9 @@ export function cancelEvent(context, { user, eventId }) {
   return context.db.runExclusiveEventTransaction(eventId, async (tx) => {
     const event = await loadEvent(tx, eventId);
     if (event.status === 'cancelled') return;
-    await tx.execute(sql`update events set status = 'cancelled' where id = ${eventId}`);
+    await tx.execute(sql`
+      update events set status = 'cancelled', cancelled_as_draft = (status = 'draft')
+      where id = ${eventId}`);
     const userIds = await reverseProducts(context, tx, { event, actorId: user.id });
     await runFeatureHooks(context, 'onEventCancelled', tx, event);
     await sendMessage(tx, userIds, {

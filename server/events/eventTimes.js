@@ -24,6 +24,16 @@ export function calculateEventTimes({ startsAt, endsAt }, timezone) {
   };
 }
 
+// When the clocks go back a wall time occurs twice, and luxon's choice depends on today's date. An
+// unchanged time keeps its instant; a new one means the first occurrence.
+function parseVenueTime(text, timezone, currentInstant) {
+  const timestamps = DateTime.fromISO(text, { zone: timezone, setZone: true })
+    .getPossibleOffsets()
+    .map((dateTime) => dateTime.toMillis());
+  if (timestamps.includes(currentInstant?.getTime())) return currentInstant;
+  return new Date(Math.min(...timestamps));
+}
+
 /**
  * Reads the times in a request's `fields`, where a time without an offset is the venue's wall time.
  * `current` gives the `timezone` and the value of any time that the request leaves out.
@@ -31,7 +41,7 @@ export function calculateEventTimes({ startsAt, endsAt }, timezone) {
 export function parseEventTimes(fields, current) {
   const [startsAt, endsAt, lastCallAt] = ['startsAt', 'endsAt', 'lastCallAt'].map((name) => {
     if (fields[name] === undefined) return current[name];
-    return fields[name] && DateTime.fromISO(fields[name], { zone: current.timezone }).toJSDate();
+    return fields[name] && parseVenueTime(fields[name], current.timezone, current[name]);
   });
   if (endsAt <= startsAt) throw new ValidationError({ endsAt: 'The end must be after the start.' });
   if (lastCallAt && (lastCallAt < startsAt || lastCallAt > endsAt)) {

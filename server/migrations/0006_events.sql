@@ -5,6 +5,9 @@ create table events (
   description text not null default '',
   genres text[] not null,
   status text not null default 'draft' check (status in ('draft', 'published', 'cancelled', 'ended')),
+  -- A cancelled draft was never public, so it stays hidden from guests and reports.
+  cancelled_as_draft boolean not null default false,
+  was_published boolean generated always as (status <> 'draft' and not cancelled_as_draft) stored,
   starts_at timestamptz not null,
   ends_at timestamptz not null check (ends_at > starts_at),
   -- Derived from the times and the venue's zone on write, so reads do no zone arithmetic.

@@ -1,17 +1,20 @@
 import { DateTime } from 'luxon';
-import { ValidationError } from '../core/errors.js';
+import { NotFoundError, ValidationError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
 import { getNightStart } from '../events/eventTimes.js';
 import { loadVenue } from '../venues/venues.js';
 
 const DEFAULT_NIGHT_COUNT = 30;
 
-/**
- * The events that a report covers: one event, or the nights `from` to `to` inclusive, which default to
- * the last 30. Returns `{ venue, from, to, events, eventIds }`.
- */
-export async function loadReportScope({ db, clock }, venueId, query) {
-  const venue = await loadVenue(db, venueId);
+async function loadEventScope({ db }, venue, { eventId }) {
+  const event = await db.queryRow(
+    sql`select id, title, night from events where venue_id = ${venue.id} and id = ${eventId}`,
+  );
+  if (!event) throw new NotFoundError("We couldn't find that event.");
+  return { from: event.night, to: event.night, events: [event] };
+}
+
+async function loadRangeScope({ db, clock }, venue, query) {
   const to = query.to ?? getNightStart(clock.now(), venue.timezone).toISODate();
   const from =
     query.from ??
@@ -21,8 +24,18 @@ export async function loadReportScope({ db, clock }, venueId, query) {
   if (from > to) throw new ValidationError({ to: "The last night can't be before the first." });
   const events = await db.queryRows(sql`
     select id, title, night from events
-    where venue_id = ${venueId}
-      and ${query.eventId ? sql`id = ${query.eventId}` : sql`night between ${from} and ${to} and status <> 'draft'`}
+    where venue_id = ${venue.id} and night between ${from} and ${to} and was_published
     order by starts_at`);
-  return { venue, from, to, events, eventIds: sql`${events.map((event) => event.id)}::uuid[]` };
+  return { from, to, events };
+}
+
+/**
+ * The events that a report covers: one event, or the nights `from` to `to` inclusive, which default to
+ * the last 30. Returns `{ venue, from, to, events, eventIds }`.
+ */
+export async function loadReportScope(context, venueId, query) {
+  const venue = await loadVenue(context.db, venueId);
+  const loadScope = query.eventId ? loadEventScope : loadRangeScope;
+  const scope = await loadScope(context, venue, query);
+  return { ...scope, venue, eventIds: sql`${scope.events.map((event) => event.id)}::uuid[]` };
 }

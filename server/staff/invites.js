@@ -23,9 +23,12 @@ export async function redeemInvite(context, { user, code }) {
   const attempt = { key: `inviteGuess:${user.id}`, ...GUESS_LIMIT };
   await consumeAttempt(context, attempt);
   const membership = await context.db.runTransaction(async (tx) => {
-    const invite = await tx.queryRow(
-      sql`delete from invites where code = ${code} and expires_at > ${tx.now} returning *`,
-    );
+    // The creator is checked because an invite can be created while they are being removed.
+    const invite = await tx.queryRow(sql`
+      delete from invites i using memberships creator
+      where i.code = ${code} and i.expires_at > ${tx.now} and creator.user_id = i.created_by
+        and creator.venue_id = i.venue_id and creator.role = 'manager' and creator.active
+      returning i.*`);
     if (!invite) {
       throw new ValidationError({ code: 'That invite code is wrong, already used or expired.' });
     }

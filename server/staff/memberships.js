@@ -1,8 +1,9 @@
 import { ROLE_LABELS } from '../../rules/roles.js';
 import { logActivity } from '../activity/logActivity.js';
-import { ConflictError, NotFoundError } from '../core/errors.js';
+import { ConflictError, NotFoundError, ValidationError } from '../core/errors.js';
 import { getUserRoom } from '../core/rooms.js';
 import { sql } from '../core/sql.js';
+import { lockVenue } from '../venues/venues.js';
 
 export function listMembers(db, venueId) {
   return db.queryRows(sql`
@@ -34,8 +35,8 @@ export function upsertMembership(tx, { userId, venueId, role, commissionPct, act
 }
 
 function describeChange(before, after) {
-  if (!after.active) return `Removed as ${ROLE_LABELS[before.role]}`;
-  if (!before.active) return `Restored as ${ROLE_LABELS[after.role]}`;
+  if (before.active !== after.active)
+    return `${after.active ? 'Restored' : 'Removed'} as ${ROLE_LABELS[after.role]}`;
   if (before.role !== after.role)
     return `Changed role from ${ROLE_LABELS[before.role]} to ${ROLE_LABELS[after.role]}`;
   return `Changed commission from ${before.commissionPct}% to ${after.commissionPct}%`;
@@ -53,19 +54,33 @@ async function revokeManagerAccess(tx, { userId, venueId }) {
   await tx.execute(sql`delete from invites where venue_id = ${venueId} and created_by = ${userId}`);
 }
 
+// Someone who holds or has held the new role keeps its commission unless `fields` sets one.
+async function changeRole(tx, before, fields) {
+  if (!before.active || fields.active === false) {
+    throw new ValidationError({ role: 'Only someone on the team can be given another role.' });
+  }
+  await tx.execute(sql`update memberships set active = false where id = ${before.id}`);
+  const existingTerms = await tx.queryRow(sql`
+    select commission_pct from memberships
+    where user_id = ${before.userId} and venue_id = ${before.venueId} and role = ${fields.role}`);
+  return upsertMembership(tx, { ...before, ...existingTerms, ...fields });
+}
+
 /** A role change returns the new role's membership; the old one stays, inactive, with its history. */
 export function updateMembership({ db }, { user, membershipId, fields }) {
   return db.runTransaction(async (tx) => {
-    // Serializes changes, so that two managers cannot remove each other at once.
-    await tx.execute(sql`select from venues where id = ${user.venueId} for no key update`);
+    // Without the lock, two managers could remove each other at once.
+    await lockVenue(tx, user.venueId);
     const before = await tx.queryRow(sql`
       select m.* from memberships m join users u on u.id = m.user_id
       where m.id = ${membershipId} and u.deleted_at is null`);
     if (!before) throw new NotFoundError('That account has been deleted.');
     if (Object.entries(fields).every(([name, value]) => before[name] === value)) return before;
 
-    await tx.execute(sql`update memberships set active = false where id = ${membershipId}`);
-    const after = await upsertMembership(tx, { ...before, ...fields });
+    const isRoleChange = fields.role !== undefined && fields.role !== before.role;
+    const after = isRoleChange
+      ? await changeRole(tx, before, fields)
+      : await upsertMembership(tx, { ...before, ...fields });
     const isStillManager = after.active && after.role === 'manager';
     if (before.role === 'manager' && !isStillManager) await revokeManagerAccess(tx, before);
     await logActivity(tx, {

@@ -5,6 +5,24 @@ import { amountSchema, createPercentSchema, createTextSchema } from '../core/sch
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 const ageLimitSchema = z.literal([18, 21]);
 
+// ICU also accepts abbreviations, and reads BST as Bangladesh and EST as having no summer time.
+function isTimeZoneName(name) {
+  return /\/|^UTC$/i.test(name) && IANAZone.isValidZone(name);
+}
+
+// Rounding to about a centimetre keeps a squared distance from underflowing in PostgreSQL.
+function createDegreesSchema(limit) {
+  return z
+    .number()
+    .min(-limit)
+    .max(limit)
+    .overwrite((degrees) => Number(degrees.toFixed(7)));
+}
+
+export const latitudeSchema = createDegreesSchema(90);
+export const longitudeSchema = createDegreesSchema(180);
+export const citySchema = createTextSchema(80).overwrite((city) => city.replace(/\s+/g, ' '));
+
 export const genresSchema = z
   .array(createTextSchema(30).toLowerCase())
   .max(12)
@@ -13,13 +31,10 @@ export const genresSchema = z
 export const venueBody = z.object({
   name: createTextSchema(80),
   addressText: createTextSchema(200),
-  city: createTextSchema(80).overwrite((city) => city.replace(/\s+/g, ' ')),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  timezone: createTextSchema(64).refine(
-    IANAZone.isValidZone,
-    'Enter a time zone such as Europe/Zurich.',
-  ),
+  city: citySchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  timezone: createTextSchema(64).refine(isTimeZoneName, 'Enter a time zone such as Europe/Zurich.'),
   currency: createTextSchema(3)
     .toUpperCase()
     .refine((code) => CURRENCY_CODES.has(code), 'Enter a currency code such as USD.'),

@@ -13,6 +13,11 @@ export async function loadVenue(db, venueId) {
   return venue;
 }
 
+/** Serializes changes to the venue's settings and team. */
+export function lockVenue(tx, venueId) {
+  return tx.execute(sql`select from venues where id = ${venueId} for no key update`);
+}
+
 export function toVenueReply(venue, now) {
   return { ...venue, localTime: toLocalIso(now, venue.timezone) };
 }
@@ -40,6 +45,7 @@ async function assertNoSales(tx, venueId) {
 
 export function updateVenue(context, { user, venueId, fields }) {
   return context.db.runTransaction(async (tx) => {
+    await lockVenue(tx, venueId);
     const before = await loadVenue(tx, venueId);
     const after = await tx.queryRow(
       sql`update venues set ${buildAssignments(fields)} where id = ${venueId} returning *`,
