@@ -49,8 +49,11 @@ export function undoCheckIn(db, { staffId, count, ...target }) {
         select id from passes where origin_id = ${entry.id} and status = 'used'
         order by user_id nulls first, created_at desc limit ${headCount})
       returning user_id, created_at`);
-    const admittedAt = voidedPasses[0]?.createdAt ?? tx.now;
-    await undoAdmission(tx, { event, headCount, source: 'guestlist', staffId, admittedAt });
+    // One person at a time, because the parts of a party may have arrived in different hours.
+    for (let index = 0; index < headCount; index += 1) {
+      const admittedAt = voidedPasses[index]?.createdAt ?? tx.now;
+      await undoAdmission(tx, { event, headCount: 1, source: 'guestlist', staffId, admittedAt });
+    }
     for (const { userId } of voidedPasses) tx.sendHint(getUserRoom(userId), 'wallet');
     return -headCount;
   });

@@ -24,7 +24,7 @@ function buildReadScope(user, mine) {
 
 export async function listEntries(db, { user, eventId, q, status, mine, cursor }) {
   const afterCursor = cursor
-    ? sql`and (g.search_name, g.id) > (select search_name, id from guestlist_entries where id = ${cursor[0]})`
+    ? sql`and (g.search_name, g.id) > (${cursor[0]}, ${cursor[1]})`
     : empty;
   const entries = await db.queryRows(sql`
     select g.*, (
@@ -34,7 +34,7 @@ export async function listEntries(db, { user, eventId, q, status, mine, cursor }
     where g.event_id = ${eventId} and ${buildReadScope(user, mine)} and ${STATUS_CONDITIONS[status]}
       and ${buildNameMatch('g.search_name', q)} ${afterCursor}
     order by g.search_name, g.id limit ${PAGE_SIZE + 1}`);
-  return buildPage(entries, (entry) => [entry.id]);
+  return buildPage(entries, (entry) => [entry.searchName, entry.id]);
 }
 
 export function getTotals(db, { user, eventId }) {
@@ -108,4 +108,14 @@ export async function deleteEntry(db, { user, entryId }) {
   );
   if (!deletedRow) throw new ConflictError('already_arrived', 'This party has already arrived.');
   db.sendHint(getStaffRoom(user.venueId, 'door'), 'guestlist');
+}
+
+/** An entry is the user's own if it has their name and they hold one of its door passes. */
+export async function eraseUserEntries(tx, userId) {
+  const user = await tx.queryRow(sql`select name from users where id = ${userId}`);
+  if (!user.name) return;
+  await tx.execute(sql`
+    update guestlist_entries g set guest_name = 'Deleted account'
+    where g.id in (select origin_id from passes where user_id = ${userId})
+      and ${buildNameMatch('g.search_name', user.name)}`);
 }

@@ -3,7 +3,14 @@ import { allowStaff } from '../core/access.js';
 import { buildList } from '../core/pagination.js';
 import { createListSchema, noContentResponse } from '../core/schemas.js';
 import { checkInGuests, undoCheckIn } from './arrivals.js';
-import { addEntries, deleteEntry, getTotals, listEntries, markDuplicates } from './guestlist.js';
+import {
+  addEntries,
+  deleteEntry,
+  eraseUserEntries,
+  getTotals,
+  listEntries,
+  markDuplicates,
+} from './guestlist.js';
 import { parseGuestlist } from './parseGuestlist.js';
 import {
   arrivalBody,
@@ -111,4 +118,7 @@ function registerGuestlistRoutes(app, { db }) {
   });
 }
 
-export const guestlistFeature = { routes: [registerGuestlistRoutes] };
+export const guestlistFeature = {
+  routes: [registerGuestlistRoutes],
+  onAccountDeleted: eraseUserEntries,
+};

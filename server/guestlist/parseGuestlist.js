@@ -1,95 +1,16 @@
-import { parse } from 'csv-parse/sync';
 import { MAX_GUESTLIST_PARTY_SIZE } from '../../rules/guestlist.js';
 import { ValidationError } from '../core/errors.js';
+import { findHeader, readLabelledCells } from './header.js';
+import { readRecords } from './readRecords.js';
 import { MAX_IMPORT_ROWS, MAX_NAME_LENGTH } from './schemas.js';
 
-const DELIMITERS = ['\t', ';', '|', ','];
-const HEADER_PATTERNS = {
-  name: /^((guest|full|first|last|given|family) ?)?(sur)?names?$|^guest$/i,
-  partySize:
-    /^((party|group)( ?size)?|size|(no |number )?(of )?(guests|people|persons)|(head ?)?count|number|qty|quantity|pax|total)$/i,
-  plusOnes: /^(plus( ?(one|1)s?)?|\+ ?1?s?|(extra|additional) guests)$/i,
-};
-const TITLE_PATTERN = /guest ?list|^(vip|door) list/i;
-const FOOTER_PATTERN = /^(total|sum):?$/i;
+const TITLE_PATTERN = /guest ?list|^(vip|door) list|^guests:?$/i;
+const TOTAL_PATTERN = /^(sub|grand )?total:?$/i;
 const PARTY_SIZE_PATTERN = /^(?<plus>\+ ?)?(?<digits>\d+)([.,]0+)?$/;
 // "Sam Lee +2", "Sam Lee (3)", "Sam Lee x3" and "Sam Lee - 3".
 const SIZE_SUFFIX_PATTERN = /\s*(?:\((\+? ?\d+)\)|(\+ ?\d+)|\s[x×–-] ?(\d+))$/i;
 // List bullets, numbering, and the apostrophe that keeps a spreadsheet from running a formula.
 const NAME_PREFIX_PATTERN = /^(?:[-*•] |\d+[.)] ?|'(?=[=+@-]))/;
-
-// The delimiter on the most lines wins, so "Peña, Zoë;3" in a semicolon file is one name.
-function chooseDelimiter(bytes) {
-  const lines = bytes
-    .toString('latin1')
-    .replace(/"[^"]*"/g, '')
-    .split(/[\r\n]+/);
-  const lineCounts = DELIMITERS.map(
-    (delimiter) => lines.filter((line) => line.includes(delimiter)).length,
-  );
-  return DELIMITERS[lineCounts.indexOf(Math.max(...lineCounts))];
-}
-
-function readRecords(bytes) {
-  try {
-    return parse(bytes, {
-      bom: true,
-      delimiter: chooseDelimiter(bytes),
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: true,
-      skip_records_with_empty_values: true,
-      to: 2 * MAX_IMPORT_ROWS,
-      on_record: (cells, { lines }) => ({
-        line: lines,
-        cells: cells.map((cell) => cell.normalize().replace(/\s+/g, ' ').trim()),
-      }),
-    });
-  } catch (error) {
-    if (!error.code?.startsWith('CSV_')) throw error;
-    throw new ValidationError({ text: 'A quotation mark in the list is never closed.' });
-  }
-}
-
-function findColumns(cells, pattern) {
-  const labels = cells.map((cell) =>
-    cell
-      .replace(/[_.:#*-]|\(.*\)/g, ' ')
-      .replace(/\s+/g, ' ')
-      .trim(),
-  );
-  return labels.flatMap((label, index) => (pattern.test(label) ? [index] : []));
-}
-
-function readWithHeader(cells, headerCells) {
-  const readColumns = (pattern) => findColumns(headerCells, pattern).map((index) => cells[index]);
-  if (cells.slice(headerCells.length).some(Boolean)) {
-    return {
-      name: cells.join(', '),
-      error:
-        'This row has more columns than the heading. Put quotes around a name that has a comma.',
-    };
-  }
-  const [plusOnes] = readColumns(HEADER_PATTERNS.plusOnes);
-  const [partySize] = readColumns(HEADER_PATTERNS.partySize);
-  return {
-    name: readColumns(HEADER_PATTERNS.name).filter(Boolean).join(' '),
-    sizeText: partySize || (plusOnes && plusOnes.replace(/^\+?/, '+')),
-  };
-}
-
-function readWithoutHeader(cells) {
-  const [name, sizeText, ...otherCells] = cells.filter(Boolean);
-  if (otherCells.length > 0 || /\p{L}/u.test(sizeText ?? '')) {
-    return {
-      name: cells.filter(Boolean).join(', '),
-      error:
-        'Write one name per line, then the party size as a number. Put quotes around a name that has a comma.',
-    };
-  }
-  return { name, sizeText };
-}
 
 function parsePartySize(sizeText) {
   if (!sizeText) return 1;
@@ -109,27 +30,91 @@ function findRowError(guestName, partySize) {
   return null;
 }
 
-function toRow(line, { name = '', sizeText, error }) {
+function createRow(line, { name, sizeText }) {
   const suffix = sizeText ? null : name.match(SIZE_SUFFIX_PATTERN);
   const guestName = name.slice(0, suffix?.index).replace(NAME_PREFIX_PATTERN, '');
   const partySize = parsePartySize(sizeText || suffix?.slice(1).find(Boolean));
-  return { line, guestName, partySize, error: error ?? findRowError(guestName, partySize) };
+  return { line, guestName, partySize, error: findRowError(guestName, partySize) };
+}
+
+function listFilledCells(record) {
+  return record.cells.filter(Boolean);
+}
+
+function createErrorRow(record, error) {
+  return {
+    line: record.line,
+    guestName: listFilledCells(record).join(', '),
+    partySize: null,
+    error,
+  };
+}
+
+function hasSizeCell(record) {
+  return PARTY_SIZE_PATTERN.test(listFilledCells(record)[1] ?? '');
+}
+
+function parseUnlabelledRecord(record) {
+  const [name, sizeText = '', ...otherCells] = listFilledCells(record);
+  if (otherCells.length > 0 || /\p{L}/u.test(sizeText)) {
+    return createErrorRow(
+      record,
+      'Write one name per line, then the party size as a number. Put quotes around a name that has a comma.',
+    );
+  }
+  return createRow(record.line, { name, sizeText });
+}
+
+function parseLabelledRecord(record, header) {
+  if (record.cells.slice(header.cells.length).some(Boolean)) {
+    return createErrorRow(
+      record,
+      'This row has more columns than the heading. Put quotes around a name that has a comma.',
+    );
+  }
+  return createRow(record.line, readLabelledCells(record.cells, header));
+}
+
+function parseWithHeader(records, header) {
+  const misplacedRows = records
+    .slice(0, header.index)
+    .filter((record) => hasSizeCell(record) && !parseUnlabelledRecord(record).error)
+    .map((record) => createErrorRow(record, 'If this is a guest, move the row below the heading.'));
+  const headerText = header.cells.join();
+  const dataRows = records
+    .slice(header.index + 1)
+    .filter(({ cells }) => cells.join() !== headerText)
+    .map((record) => parseLabelledRecord(record, header));
+  return [...misplacedRows, ...dataRows];
+}
+
+// Rows without a size, above a table in which every row has one, could be titles or guests.
+function countAmbiguousTitles(records) {
+  const tableIndex = records.findIndex(hasSizeCell);
+  const tableRecords = tableIndex < 0 ? [] : records.slice(tableIndex);
+  return tableRecords.length > 1 && tableRecords.every(hasSizeCell) ? tableIndex : 0;
+}
+
+function isTitleRecord(record, index) {
+  return index === 0 && !hasSizeCell(record) && TITLE_PATTERN.test(listFilledCells(record)[0]);
+}
+
+function parseWithoutHeader(records) {
+  const dataRecords = records.filter((record, index) => !isTitleRecord(record, index));
+  const ambiguousCount = countAmbiguousTitles(dataRecords);
+  return dataRecords.map((record, index) =>
+    index < ambiguousCount
+      ? createErrorRow(record, 'This looks like a title. If it is a guest, add a party size.')
+      : parseUnlabelledRecord(record),
+  );
 }
 
 /** Reads a pasted list or a CSV file into `[{ line, guestName, partySize, error }]`. */
 export function parseGuestlist(bytes) {
-  const records = readRecords(bytes).filter(({ cells }) => !/^sep=/i.test(cells[0]));
-  const headerIndex = records
-    .slice(0, 10)
-    .findIndex(({ cells }) => findColumns(cells, HEADER_PATTERNS.name).length > 0);
-  const headerCells = records[headerIndex]?.cells;
-  const rows = records
-    .slice(headerIndex + 1)
-    .filter(({ cells }) => cells.join() !== headerCells?.join())
-    .map(({ line, cells }) =>
-      toRow(line, headerCells ? readWithHeader(cells, headerCells) : readWithoutHeader(cells)),
-    )
-    .filter(({ guestName }) => !TITLE_PATTERN.test(guestName) && !FOOTER_PATTERN.test(guestName));
+  const records = readRecords(bytes);
+  const header = findHeader(records);
+  const parsedRows = header ? parseWithHeader(records, header) : parseWithoutHeader(records);
+  const rows = parsedRows.filter(({ guestName }) => !TOTAL_PATTERN.test(guestName));
   if (rows.length === 0) throw new ValidationError({ text: 'There are no names in this list.' });
   if (rows.length > MAX_IMPORT_ROWS)
     throw new ValidationError({ text: `Import up to ${MAX_IMPORT_ROWS} names at a time.` });

@@ -9,7 +9,7 @@ export const MAX_NAME_LENGTH = 80;
 const headCountSchema = z.int().min(1).max(MAX_GUESTLIST_PARTY_SIZE);
 
 export const entryBody = z.object({
-  guestName: createTextSchema(MAX_NAME_LENGTH),
+  guestName: createTextSchema(MAX_NAME_LENGTH).overwrite((name) => name.replace(/\s+/g, ' ')),
   partySize: headCountSchema,
 });
 export const importBody = z.object({ entries: z.array(entryBody).min(1).max(MAX_IMPORT_ROWS) });
@@ -22,7 +22,7 @@ export const listQuery = z.object({
   q: searchTextSchema,
   status: z.enum(['all', 'expected', 'arrived']).default('all'),
   mine: z.stringbool().default(false).describe("Only the caller's own list as a promoter"),
-  cursor: createCursorSchema(idSchema),
+  cursor: createCursorSchema(createTextSchema(1000, 0), idSchema),
 });
 
 export const arrivalBody = overrideBody.extend({

@@ -5,7 +5,7 @@ create table guestlist_entries (
   -- Null for a house name.
   promoter_id uuid references memberships,
   guest_name text not null,
-  search_name text generated always as (normalize_name(guest_name)) stored,
+  search_name text generated always as (btrim(normalize_name(guest_name))) stored,
   party_size integer not null check (party_size > 0),
   arrived_count integer not null default 0 check (arrived_count between 0 and party_size),
   checked_in boolean generated always as (arrived_count = party_size) stored,

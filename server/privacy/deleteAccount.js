@@ -21,12 +21,13 @@ export function deleteAccount(context, user) {
   return context.db.runTransaction(async (tx) => {
     const profile = await getProfile(tx, user.id);
     await runFeatureHooks(context, 'onAccountDeleted', tx, user.id);
-    await deleteOtherSessions(tx, user.id);
     await tx.execute(sql`delete from sign_in_codes where email = ${user.email}`);
     await tx.execute(sql`
       update users
       set email = null, name = null, phone = null, dob = null, password_hash = null, deleted_at = ${tx.now}
       where id = ${user.id}`);
+    // After the update, which waits for a password sign-in in progress.
+    await deleteOtherSessions(tx, user.id);
     return { ...profile, ...user };
   });
 }
