@@ -21,8 +21,8 @@ export async function getOverview({ db, clock }, venueId) {
         as stuck_refund_count,
       first_event.id as event_id, coalesce(first_event.status <> 'draft', false) as has_published,
       exists (select from pass_types where event_id = first_event.id) as has_pass_type,
-      exists (select from menu_items where venue_id = v.id) as has_menu,
-      (select count(*) > 1 from memberships where venue_id = v.id) as has_staff
+      exists (select from menu_items where venue_id = v.id and deleted_at is null) as has_menu,
+      (select count(*) > 1 from memberships where venue_id = v.id and active) as has_staff
     from venues v left join lateral (
       select id, status from events where venue_id = v.id and status <> 'cancelled'
       order by status = 'draft', night limit 1) first_event on true
