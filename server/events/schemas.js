@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { amountSchema, createTextSchema } from '../core/schemas.js';
 import { genresSchema } from '../venues/schemas.js';
@@ -6,7 +7,9 @@ const INVALID_TIME_MESSAGE = 'Enter a valid date and time.';
 
 export const venueTimeSchema = z.iso
   .datetime({ local: true, offset: true, error: INVALID_TIME_MESSAGE })
-  .refine((time) => time >= '2000' && time < '2200', INVALID_TIME_MESSAGE);
+  .refine((time) => time >= '2000' && time < '2200', INVALID_TIME_MESSAGE)
+  // zod accepts more fraction digits than luxon can parse.
+  .refine((time) => DateTime.fromISO(time).isValid, INVALID_TIME_MESSAGE);
 
 export const eventBody = z.object({
   title: createTextSchema(120),

@@ -88,7 +88,12 @@ test('saving the wall time of a second occurrence keeps its instant', async () =
   assert.equal(savedEvent.endsAt, '2031-10-26T02:30:00+01:00');
 });
 
-for (const endsAt of ['2031-02-27T22:00', '2031-02-30T04:00', 'tomorrow']) {
+for (const endsAt of [
+  '2031-02-27T22:00',
+  '2031-02-30T04:00',
+  'tomorrow',
+  `2031-02-28T04:00:00.${'1'.repeat(31)}Z`,
+]) {
   test(`an end of "${endsAt}" is refused for a start at 2031-02-27T22:00`, async () => {
     await assertFieldError(createDraft('2031-02-27T22:00', endsAt), 'endsAt');
   });
