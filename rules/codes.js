@@ -2,10 +2,10 @@
 export const CODE_ALPHABET = 'ACDEFGHJKMNPRTWXY34679';
 export const TYPED_CODE_LENGTH = 8;
 
-/** Typed codes of every kind ignore case, spaces and dashes. */
+/** Typed codes of every kind ignore case, spaces, dashes and the invisible marks of pasted text. */
 export function normalizeCode(text) {
   return text
     .normalize('NFKC')
-    .replace(/[\s\p{Pd}]/gu, '')
+    .replace(/[\s\p{Dash}\p{Cf}]/gu, '')
     .toUpperCase();
 }

@@ -27,6 +27,15 @@ export async function createMenuItem(db, { venueId, fields }) {
   return item;
 }
 
+// Formats an item's prices as "$10.00, Double +$5.00".
+function describeItemPrice({ price, choices }, currency) {
+  const surcharges = choices
+    .flatMap((choice) => choice.options)
+    .filter((option) => option.priceDelta > 0)
+    .map((option) => `${option.name} +${formatMoney(option.priceDelta, currency)}`);
+  return [formatMoney(price, currency), ...surcharges].join(', ');
+}
+
 export function updateMenuItem(db, { user, itemId, fields }) {
   const changesMoreThanStock = Object.keys(fields).some((name) => name !== 'inStock');
   if (changesMoreThanStock && !user.roles.includes('manager')) {
@@ -46,7 +55,7 @@ export function updateMenuItem(db, { user, itemId, fields }) {
       itemName: after.name,
       before,
       after,
-      describePrice: (item) => formatMoney(item.price, before.currency),
+      describePrice: (item) => describeItemPrice(item, before.currency),
     });
     tx.sendHint(getStaffRoom(user.venueId, 'bar'), 'menu');
     return after;

@@ -37,6 +37,7 @@ create unique index bookings_one_live on bookings (event_id, table_id)
   where status in ('held', 'confirmed', 'seated');
 create index on bookings (event_id);
 create index on bookings (user_id, event_id);
+create index on bookings (table_id) where status in ('confirmed', 'seated');
 
 create table booking_guests (
   booking_id uuid not null references bookings,
@@ -49,3 +50,4 @@ create table vip_seats (
   pass_id uuid primary key references passes,
   booking_id uuid not null references bookings
 );
+create index on vip_seats (booking_id);

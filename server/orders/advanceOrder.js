@@ -1,5 +1,6 @@
 import { ConflictError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
+import { assertEventOpen, loadEvent } from '../events/eventState.js';
 import { sendMessage } from '../messages/sendMessage.js';
 import { announceOrderChange, loadOrder } from './orderRecords.js';
 
@@ -28,6 +29,8 @@ export function advanceOrder(db, orderId, status) {
       );
     }
     if (STATUS_SEQUENCE.indexOf(order.status) >= STATUS_SEQUENCE.indexOf(status)) return order;
+    // An order that is unaccepted when the event ends is owed a refund, even before the sweep runs.
+    if (order.status === 'placed') assertEventOpen(await loadEvent(tx, order.eventId), tx.now);
     if (status === 'picked_up' && order.status !== 'ready')
       throw new ConflictError('not_ready', 'Mark the order as ready first.');
 

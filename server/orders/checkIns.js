@@ -26,14 +26,20 @@ export async function getBarStatus(db, event, now) {
   };
 }
 
-/** What entitles the guest to order: a used pass, a seated booking, or both. */
-export async function findCheckIn(db, { eventId, userId }) {
+/**
+ * What entitles the guest to order: a used pass, a seated booking, or both. Of several bookings it takes
+ * `bookingId` if given, else the one with the most credit that the guest may spend, else their own.
+ */
+export async function findCheckIn(db, { eventId, userId, bookingId = null }) {
   const pass = await db.queryRow(sql`
     select id from passes where user_id = ${userId} and event_id = ${eventId} and status = 'used'
     order by scanned_at, id limit 1`);
   const booking = await findBooking(
     db,
-    sql`b.event_id = ${eventId} and b.status = 'seated' and ${buildMemberCondition(userId)}`,
+    sql`b.event_id = ${eventId} and b.status = 'seated' and ${buildMemberCondition(userId)}
+      and b.id = coalesce(${bookingId}, b.id)`,
+    sql`case when b.user_id = ${userId} or b.guests_can_spend then b.credit else 0 end desc,
+      b.user_id = ${userId} desc, b.id`,
   );
   return {
     passId: pass?.id ?? null,

@@ -10,8 +10,8 @@ import { refundOrders } from './refundOrders.js';
 import { orderQuoteBody, orderReply } from './schemas.js';
 
 // Returns the guest's check-in with the credit that this order may spend.
-async function requireCheckIn(db, { eventId, userId, destination }) {
-  const { passId, booking } = await findCheckIn(db, { eventId, userId });
+async function requireCheckIn(db, { destination, ...guest }) {
+  const { passId, booking } = await findCheckIn(db, guest);
   if (!passId && !booking) throw new ForbiddenError('not_checked_in', 'Check in to order');
   if (destination === 'booth' && !booking)
     throw new ConflictError('not_seated', 'Booth delivery needs a seated table.');
@@ -22,16 +22,18 @@ async function requireCheckIn(db, { eventId, userId, destination }) {
   };
 }
 
-async function checkOrder(db, { event, user, items, destination, now }) {
+async function checkOrder(db, { event, user, items, destination, bookingId, now }) {
   assertEventOpen(event, now);
-  const { availableCredit } = await requireCheckIn(db, {
+  const { booking, availableCredit } = await requireCheckIn(db, {
     eventId: event.id,
     userId: user.id,
+    bookingId,
     destination,
   });
   if (event.ordersPaused)
     throw new ConflictError('orders_paused', 'The bar has paused phone orders. Try again soon.');
   return {
+    booking,
     availableCredit,
     items: await resolveOrderItems(db, items, { event, guest: user, destination, now }),
   };
@@ -60,11 +62,16 @@ export const orderProduct = {
   async price(db, { input, user, now }) {
     const { eventId, destination, note, tip } = input;
     const event = await loadEvent(db, eventId);
-    const { items, availableCredit } = await checkOrder(db, { ...input, event, user, now });
+    const { items, booking, availableCredit } = await checkOrder(db, {
+      ...input,
+      event,
+      user,
+      now,
+    });
     const lines = toReceiptLines(items);
     return {
       event,
-      basket: { items, destination, ...(note && { note }) },
+      basket: { items, destination, bookingId: booking?.id, ...(note && { note }) },
       lines,
       tip,
       credit: Math.min(availableCredit, sumLines(lines)),
@@ -78,10 +85,11 @@ export const orderProduct = {
 
   async fulfil(tx, sale) {
     const { eventId, userId, credit, basket } = sale.quote;
-    const { destination, note } = basket;
+    const { destination, bookingId, note } = basket;
     const { passId, booking, availableCredit } = await requireCheckIn(tx, {
       eventId,
       userId,
+      bookingId,
       destination,
     });
     if (credit > availableCredit) throw createCreditError();

@@ -27,18 +27,25 @@ export const heldPassReply = passReply.extend({
   event: eventSummaryReply,
 });
 
+export const isTransferable = sql`p.status in ('active', 'used')`;
+
+/** SQL over `passes p` that is true while the pass has a transfer link that can be claimed. */
+export function buildOpenLinkCondition(now) {
+  return sql`(p.transfer_expires_at > ${now} and ${isTransferable})`;
+}
+
 /**
  * The only reader of a pass's QR and codes, so they reach nobody but its current holder.
  * `condition` is SQL over `passes p` and `events e`.
  */
-export async function listHeldPasses(db, holderId, condition) {
+export async function listHeldPasses(db, { userId, now }, condition) {
   const passes = await db.queryRows(sql`
     select p.id, p.event_id, p.pass_type_id, p.kind, p.status, p.price_paid, p.fee, p.comp_drinks,
       p.comps_remaining, p.scanned_at, p.qr_secret, p.code, p.comp_code, v.timezone,
-      p.transfer_code is not null as has_transfer_link,
+      ${buildOpenLinkCondition(now)} is true as has_transfer_link,
       ${eventSummaryJson} as event
     from passes p join events e on e.id = p.event_id join venues v on v.id = e.venue_id
-    where p.user_id = ${holderId} and ${condition}
+    where p.user_id = ${userId} and ${condition}
     order by e.starts_at, p.created_at, p.id`);
   return passes.map((pass) => ({
     ...pass,

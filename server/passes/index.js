@@ -6,7 +6,7 @@ import { heldPassReply, listHeldPasses, passReply } from './heldPasses.js';
 import { refundPass, refundPassesRefusedAsFull, voidPass } from './managePasses.js';
 import { passProduct } from './passProduct.js';
 
-function registerPassRoutes(app, { db }) {
+function registerPassRoutes(app, context) {
   app.post('/passes/:id/refund', {
     config: { access: allowStaff('passes') },
     schema: {
@@ -14,7 +14,7 @@ function registerPassRoutes(app, { db }) {
       body: reasonBody,
       response: { 200: passReply },
     },
-    handler: ({ user, params, body }) => refundPass(db, { user, passId: params.id, ...body }),
+    handler: ({ user, params, body }) => refundPass(context, { user, passId: params.id, ...body }),
   });
 
   app.post('/passes/:id/void', {
@@ -24,7 +24,7 @@ function registerPassRoutes(app, { db }) {
       body: reasonBody,
       response: { 200: passReply },
     },
-    handler: ({ user, params, body }) => voidPass(db, { user, passId: params.id, ...body }),
+    handler: ({ user, params, body }) => voidPass(context, { user, passId: params.id, ...body }),
   });
 }
 
@@ -33,8 +33,8 @@ export const passesFeature = {
   products: [passProduct],
   onEventEnded: refundPassesRefusedAsFull,
   walletFields: { passes: z.array(heldPassReply) },
-  async listWalletItems(db, { userId, endsAfter }) {
-    return { passes: await listHeldPasses(db, userId, sql`e.ends_at > ${endsAfter}`) };
+  async listWalletItems(db, { userId, now, endsAfter }) {
+    return { passes: await listHeldPasses(db, { userId, now }, sql`e.ends_at > ${endsAfter}`) };
   },
   async listEventHolders(tx, eventId) {
     const holders = await tx.queryRows(sql`

@@ -2,6 +2,7 @@ import { formatMoney } from '../../rules/money.js';
 import { PASS_KINDS } from '../../rules/passKinds.js';
 import { logActivity } from '../activity/logActivity.js';
 import { ConflictError } from '../core/errors.js';
+import { runFeatureHooks } from '../core/hooks.js';
 import { getUserRoom } from '../core/rooms.js';
 import { sql } from '../core/sql.js';
 import { runExclusivelyForRow } from '../events/eventTransactions.js';
@@ -13,7 +14,8 @@ function describePass(pass) {
 }
 
 // Repeating a refund or a void returns the pass unchanged.
-function closePass(db, { user, passId, reason, status, action }, applyChange) {
+function closePass(context, { user, passId, reason, status, action }, applyChange) {
+  const { db } = context;
   return runExclusivelyForRow(db, { table: 'passes', rowId: passId }, async (tx, event) => {
     const pass = await tx.queryRow(
       sql`select * from passes where id = ${passId} for no key update`,
@@ -22,6 +24,7 @@ function closePass(db, { user, passId, reason, status, action }, applyChange) {
     if (pass.status !== 'active' && pass.status !== 'used') {
       throw new ConflictError('pass_closed', `This pass is already ${pass.status}.`);
     }
+    await runFeatureHooks(context, 'onPassClosed', tx, pass);
     await applyChange(tx, event, pass);
     const price = formatMoney(pass.pricePaid + pass.fee, event.currency);
     await logActivity(tx, {
@@ -36,9 +39,9 @@ function closePass(db, { user, passId, reason, status, action }, applyChange) {
   });
 }
 
-export function refundPass(db, { user, passId, reason }) {
+export function refundPass(context, { user, passId, reason }) {
   const change = { user, passId, reason, status: 'refunded', action: 'refund' };
-  return closePass(db, change, async (tx, event, pass) => {
+  return closePass(context, change, async (tx, event, pass) => {
     const { userIds } = await refundPasses(tx, sql`p.id = ${passId}`, { reason, actorId: user.id });
     await sendMessage(tx, userIds, {
       title: `Pass refunded: ${event.title}`,
@@ -49,9 +52,9 @@ export function refundPass(db, { user, passId, reason }) {
   });
 }
 
-export function voidPass(db, { user, passId, reason }) {
+export function voidPass(context, { user, passId, reason }) {
   const change = { user, passId, reason, status: 'void', action: 'void' };
-  return closePass(db, change, async (tx, event, pass) => {
+  return closePass(context, change, async (tx, event, pass) => {
     await tx.execute(sql`update passes set status = 'void' where id = ${passId}`);
     tx.sendHint(getUserRoom(pass.userId), 'wallet');
     await sendMessage(tx, [pass.userId], {

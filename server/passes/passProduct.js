@@ -72,8 +72,10 @@ export const passProduct = {
     await takeStock(tx, quote.basket);
   },
 
-  async describe(db, { payment, user }) {
-    return { passes: await listHeldPasses(db, user.id, sql`p.payment_id = ${payment.id}`) };
+  async describe(db, { payment, user, now }) {
+    return {
+      passes: await listHeldPasses(db, { userId: user.id, now }, sql`p.payment_id = ${payment.id}`),
+    };
   },
 
   async reverse(tx, { event, reason, actorId }) {

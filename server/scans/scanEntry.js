@@ -12,7 +12,8 @@ import {
   runDoorTransaction,
 } from '../occupancy/admissions.js';
 import { seatParty } from '../tables/seating.js';
-import { describeStanding, recordScannedEntry } from '../waitlist/scanRule.js';
+import { markAdmitted } from '../waitlist/lineChanges.js';
+import { describeStanding } from '../waitlist/scanRule.js';
 import { buildScanInsert } from './scanLog.js';
 import { assertCodeValid, captureRefusal, describeHolder, loadScanState } from './scanState.js';
 
@@ -40,14 +41,15 @@ function assertEntryAllowed(state, { now, override }) {
     throw new ConflictError('must_queue', describeStanding(state.standing));
 }
 
+// The refund flag is written first, so that no refusal can be replayed without it.
 async function recordRefusal(db, { attempt, state, result }) {
-  await db.execute(buildScanInsert({ attempt, state, result }));
   if (result.code === 'venue_full') {
     const table = state.pass ? sql`passes` : sql`bookings`;
     await db.execute(
       sql`update ${table} set refused_full_at = ${attempt.now} where id = ${(state.pass ?? state.booking).id}`,
     );
   }
+  await db.execute(buildScanInsert({ attempt, state, result }));
   return result;
 }
 
@@ -69,6 +71,7 @@ async function spendPass(db, attempt, state) {
   if (!scan) return null;
   db.sendHint(getStaffRoom(event.venueId, 'door'), 'door');
   db.sendHint(getUserRoom(pass.userId), 'wallet');
+  if (pass.kind === 'vip') db.sendHint(getStaffRoom(event.venueId, 'door'), 'floor');
   return ADMITTED_RESULT;
 }
 
@@ -87,7 +90,7 @@ async function admitPass(tx, attempt, state) {
   const { event, standing } = state;
   const result = await spendPass(tx, attempt, state);
   if (!result) return null;
-  if (standing.entryId) await recordScannedEntry(tx, standing.entryId);
+  if (standing.entryId) await markAdmitted(tx, sql`id = ${standing.entryId}`, 1);
   if (isVenueFull(event) || mustQueue(state)) {
     const summary = `Admitted 1 person ${isVenueFull(event) ? 'while the venue was full' : 'ahead of the waitlist'}`;
     await logOverride(tx, { event, staffId: attempt.staffId, summary });
@@ -96,12 +99,13 @@ async function admitPass(tx, attempt, state) {
 }
 
 // Returns null when `admit` does, which asks the caller to decide again on fresh state.
-async function decideScan(db, attempt, admit) {
-  const state = await loadScanState(db, attempt);
+async function decideScan(db, { attempt, state }, admit) {
   const refusal = captureRefusal(() => assertEntryAllowed(state, attempt));
   const result =
     state.replay ??
-    (await (refusal ? recordRefusal(db, { attempt, state, result: refusal }) : admit(state)));
+    (refusal
+      ? await recordRefusal(db, { attempt, state, result: refusal })
+      : await admit(db, attempt, state));
   return (
     result && {
       scanId: attempt.scanId,
@@ -112,18 +116,18 @@ async function decideScan(db, attempt, admit) {
   );
 }
 
+function decideScanUnderDoorLock(db, attempt) {
+  return runDoorTransaction(db, attempt.eventId, async (tx) => {
+    const state = await loadScanState(tx, attempt);
+    return decideScan(tx, { attempt, state }, state.booking ? admitBooking : admitPass);
+  });
+}
+
 /** Most scans need one read and one write. Tables, waitlist entries and overrides take the door lock. */
 export async function scanEntry(db, attempt) {
-  let reply = await decideScan(db, attempt, (state) => {
-    const isSingleStatement = state.pass && !state.standing.entryId && !attempt.override;
-    return isSingleStatement ? spendPass(db, attempt, state) : null;
-  });
-  while (!reply) {
-    reply = await runDoorTransaction(db, attempt.eventId, (tx) =>
-      decideScan(tx, attempt, (state) =>
-        state.pass ? admitPass(tx, attempt, state) : admitBooking(tx, attempt, state),
-      ),
-    );
-  }
+  const state = await loadScanState(db, attempt);
+  const needsDoorLock = state.booking || state.standing.entryId || attempt.override;
+  let reply = needsDoorLock ? null : await decideScan(db, { attempt, state }, spendPass);
+  while (!reply) reply = await decideScanUnderDoorLock(db, attempt);
   return reply;
 }

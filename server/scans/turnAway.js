@@ -30,7 +30,7 @@ function assertCanTurnAway(scan, now) {
 
 async function refundScannedItem(tx, scan, refund) {
   if (scan.bookingId) return refundBookings(tx, sql`b.id = ${scan.bookingId}`, refund);
-  await releaseVipSeat(tx, scan.passId);
+  await releaseVipSeat(tx, { id: scan.passId, userId: scan.holderId });
   return (await refundPasses(tx, sql`p.id = ${scan.passId}`, refund)).userIds;
 }
 

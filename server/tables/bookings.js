@@ -14,11 +14,11 @@ export function buildMemberCondition(userId) {
     union all select booking_id from booking_guests where user_id = ${userId})`;
 }
 
-/** `condition` is SQL over `bookings b`. `name` and `dob` are the host's. */
-export function findBooking(db, condition) {
+/** `condition` and `sortOrder` are SQL over `bookings b`. `name` and `dob` are the host's. */
+export function findBooking(db, condition, sortOrder = sql`b.id`) {
   return db.queryRow(sql`
     select ${bookingColumns} from ${bookingTables} where b.status <> 'held' and ${condition}
-    order by b.credit desc, b.id limit 1`);
+    order by ${sortOrder} limit 1`);
 }
 
 export function assertBookingOpen(booking) {
@@ -28,9 +28,10 @@ export function assertBookingOpen(booking) {
 }
 
 /** The only reader of a booking's QR and code, so they reach nobody but its host. */
-export async function listHeldBookings(db, userId, condition) {
+export async function listHeldBookings(db, { userId, now }, condition) {
   const bookings = await db.queryRows(sql`
-    select ${bookingColumns}, ${eventSummaryJson} as event, (
+    select ${bookingColumns}, ${eventSummaryJson} as event,
+      b.status in ('confirmed', 'seated') and e.ends_at <= ${now} as is_closing, (
       select coalesce(json_agg(json_build_object('id', friend.id, 'name', friend.name) order by friend.name), '[]')
       from booking_guests g join users friend on friend.id = g.user_id where g.booking_id = b.id
     ) as guests
@@ -41,6 +42,7 @@ export async function listHeldBookings(db, userId, condition) {
     const isHost = booking.userId === userId;
     return {
       ...booking,
+      status: booking.isClosing ? 'closed' : booking.status,
       isHost,
       hostName: booking.name,
       ...(isHost && { code, qr: signQr('table', booking) }),

@@ -8,9 +8,10 @@ import {
   findBooking,
   listHeldBookings,
 } from './bookings.js';
+import { assertNoVipSeat } from './vipSeating.js';
 
-async function findHeldBooking(db, userId, bookingId) {
-  const [booking] = await listHeldBookings(db, userId, sql`b.id = ${bookingId}`);
+async function findHeldBooking(tx, userId, bookingId) {
+  const [booking] = await listHeldBookings(tx, { userId, now: tx.now }, sql`b.id = ${bookingId}`);
   return booking;
 }
 
@@ -64,7 +65,8 @@ export function setGuestsCanSpend(db, { guestsCanSpend, ...booth }) {
 }
 
 /** Also replaces the link, so that the removed friend cannot rejoin with it. */
-export function removeBoothGuest(db, { guestId, ...booth }) {
+export async function removeBoothGuest(db, { guestId, ...booth }) {
+  await assertNoVipSeat(db, { bookingId: booth.bookingId, userId: guestId });
   return changeBooth(
     db,
     booth,

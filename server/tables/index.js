@@ -7,14 +7,17 @@ import { closeEventBookings } from './refundBookings.js';
 import { heldBookingReply } from './schemas.js';
 import { tableProduct } from './tableProduct.js';
 import { registerTableRoutes } from './tableRoutes.js';
+import { releaseVipSeat, transferVipSeat } from './vipSeating.js';
 
 export const tablesFeature = {
   routes: [registerTableRoutes, registerFloorRoutes, registerBoothRoutes],
   products: [tableProduct],
   onEventEnded: closeEventBookings,
+  onPassClosed: releaseVipSeat,
+  onPassClaimed: transferVipSeat,
   walletFields: { bookings: z.array(heldBookingReply) },
-  async listWalletItems(db, { userId, endsAfter }) {
-    return { bookings: await listHeldBookings(db, userId, sql`e.ends_at > ${endsAfter}`) };
+  async listWalletItems(db, { userId, now, endsAfter }) {
+    return { bookings: await listHeldBookings(db, { userId, now }, sql`e.ends_at > ${endsAfter}`) };
   },
   listEventHolders(tx, eventId) {
     return announceBookingChange(

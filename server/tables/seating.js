@@ -3,7 +3,7 @@ import { sql } from '../core/sql.js';
 import { assertEventLive } from '../events/eventState.js';
 import { runExclusivelyForRow } from '../events/eventTransactions.js';
 import { admitPeople } from '../occupancy/admissions.js';
-import { closeEntries } from '../waitlist/lineChanges.js';
+import { markAdmitted } from '../waitlist/lineChanges.js';
 import {
   announceBookingChange,
   assertBookingOpen,
@@ -11,7 +11,12 @@ import {
   deleteExpiredHold,
   findBooking,
 } from './bookings.js';
-import { assertPartyFits, loadTable } from './venueTables.js';
+import {
+  assertPartyFits,
+  assertTableForSale,
+  assertTableKeptForVips,
+  loadTable,
+} from './venueTables.js';
 
 /** Admits a confirmed booking's whole party. The caller holds the door lock or the event's. */
 export async function seatParty(tx, { event, booking, staffId, override }) {
@@ -22,7 +27,8 @@ export async function seatParty(tx, { event, booking, staffId, override }) {
     staffId,
     override,
   });
-  await closeEntries(tx, 'admitted', sql`event_id = ${event.id} and user_id = ${booking.userId}`);
+  const isHostInLine = sql`event_id = ${event.id} and user_id = ${booking.userId} and closed_at is null`;
+  await markAdmitted(tx, isHostInLine, booking.partySize);
   await tx.execute(
     sql`update bookings set status = 'seated', seated_at = ${tx.now} where id = ${booking.id}`,
   );
@@ -61,6 +67,8 @@ export async function seatBooking({ db, clock }, { user, bookingId, override }) 
 export function moveBooking(db, { bookingId, tableId }) {
   return changeOpenBooking(db, bookingId, async (tx, event, booking) => {
     const table = await loadTable(tx, { tableId, venueId: event.venueId }, sql`for share`);
+    if (booking.paymentId) assertTableForSale(table);
+    else assertTableKeptForVips(table);
     await deleteExpiredHold(tx, { eventId: event.id, tableId });
     const { isTaken, guestCount } = await tx.queryRow(sql`
       select (select count(*) from booking_guests where booking_id = ${bookingId}) as guest_count,

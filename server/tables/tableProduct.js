@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { ConflictError } from '../core/errors.js';
 import { idSchema } from '../core/schemas.js';
 import { sql } from '../core/sql.js';
 import { assertEntryAge, loadEvent } from '../events/eventState.js';
@@ -11,11 +10,16 @@ import {
 } from './bookings.js';
 import { refundBookings } from './refundBookings.js';
 import { heldBookingReply, MAX_TABLE_CAPACITY } from './schemas.js';
-import { assertPartyFits, listTablesForSale, loadTable } from './venueTables.js';
+import {
+  assertPartyFits,
+  assertTableForSale,
+  listTablesForSale,
+  loadTable,
+} from './venueTables.js';
 
 async function loadBookableTable(db, { venueId, tableId, partySize }, lockClause) {
   const table = await loadTable(db, { tableId, venueId }, lockClause);
-  if (table.vipOnly) throw new ConflictError('vip_only', `${table.label} is kept for VIP passes.`);
+  assertTableForSale(table);
   assertPartyFits(table, partySize);
   return table;
 }
@@ -89,8 +93,12 @@ export const tableProduct = {
     await announceBookingChange(tx, sql`b.id = ${quote.refId}`);
   },
 
-  async describe(db, { quote, user }) {
-    const [booking] = await listHeldBookings(db, user.id, sql`b.id = ${quote.refId}`);
+  async describe(db, { quote, user, now }) {
+    const [booking] = await listHeldBookings(
+      db,
+      { userId: user.id, now },
+      sql`b.id = ${quote.refId}`,
+    );
     return { booking };
   },
 

@@ -22,6 +22,15 @@ export function assertPartyFits(table, partySize) {
   }
 }
 
+export function assertTableForSale(table) {
+  if (table.vipOnly) throw new ConflictError('vip_only', `${table.label} is kept for VIP passes.`);
+}
+
+export function assertTableKeptForVips(table) {
+  if (!table.vipOnly)
+    throw new ConflictError('not_vip_table', `${table.label} isn't kept for VIP passes.`);
+}
+
 export function listTables(db, venueId) {
   return db.queryRows(
     sql`select * from venue_tables t where venue_id = ${venueId} and deleted_at is null order by ${tableOrder}`,

@@ -1,21 +1,22 @@
 import { PASS_KINDS } from '../../rules/passKinds.js';
 import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { ConflictError, NotFoundError } from '../core/errors.js';
+import { runFeatureHooks } from '../core/hooks.js';
 import { getUserRoom } from '../core/rooms.js';
 import { generateLinkCode } from '../core/secrets.js';
 import { buildAssignments, sql } from '../core/sql.js';
-import { assertEntryAge, assertEventOpen, loadEvent } from '../events/eventState.js';
+import { assertEntryAge, assertEventOpen } from '../events/eventState.js';
 import { eventSummaryJson } from '../events/eventSummary.js';
+import { runExclusivelyForRow } from '../events/eventTransactions.js';
 import { sendMessage } from '../messages/sendMessage.js';
-import { listHeldPasses } from '../passes/heldPasses.js';
+import { buildOpenLinkCondition, isTransferable, listHeldPasses } from '../passes/heldPasses.js';
 import { generatePassSecrets } from '../passes/issuePasses.js';
 
 const LINK_LIFETIME_MS = 7 * DAY_MS;
 const INVALID_LINK_MESSAGE = 'This link has been used, taken back or has expired.';
-const isTransferable = sql`p.status in ('active', 'used')`;
 
 function buildLinkCondition(code, now) {
-  return sql`p.transfer_code = ${code} and p.transfer_expires_at > ${now} and ${isTransferable}`;
+  return sql`p.transfer_code = ${code} and ${buildOpenLinkCondition(now)}`;
 }
 
 // An unexpired link keeps its code, so sharing it again does not break the copy already sent.
@@ -57,23 +58,28 @@ export function withdrawTransfers(db, condition) {
 
 export async function previewTransfer({ db, clock }, code) {
   const preview = await db.queryRow(sql`
-    select p.kind, p.status, ${eventSummaryJson} as event
+    select p.id as pass_id, p.kind, p.status, ${eventSummaryJson} as event
     from passes p join events e on e.id = p.event_id join venues v on v.id = e.venue_id
     where ${buildLinkCondition(code, clock.now())}`);
   if (!preview) throw new NotFoundError(INVALID_LINK_MESSAGE);
   return preview;
 }
 
+async function lockLinkedPass(db, code, now) {
+  const pass = await db.queryRow(
+    sql`select * from passes p where ${buildLinkCondition(code, now)} for update`,
+  );
+  if (!pass) throw new NotFoundError(INVALID_LINK_MESSAGE);
+  return pass;
+}
+
 /** Moves the pass to `user` with new secrets. A refusal rolls back, which leaves the link unspent. */
-export function claimTransfer({ db }, { user, code }) {
-  return db.runTransaction(async (tx) => {
-    const pass = await tx.queryRow(
-      sql`select * from passes p where ${buildLinkCondition(code, tx.now)} for update`,
-    );
-    if (!pass) throw new NotFoundError(INVALID_LINK_MESSAGE);
+export async function claimTransfer(context, { user, code }) {
+  const { passId } = await previewTransfer(context, code);
+  return runExclusivelyForRow(context.db, { table: 'passes', rowId: passId }, async (tx, event) => {
+    const pass = await lockLinkedPass(tx, code, tx.now);
     if (pass.userId === user.id)
       throw new ConflictError('own_pass', 'This pass is already in your Wallet.');
-    const event = await loadEvent(tx, pass.eventId);
     assertEventOpen(event, tx.now);
     assertEntryAge(event, user);
 
@@ -84,13 +90,18 @@ export function claimTransfer({ db }, { user, code }) {
       ...generatePassSecrets(pass),
     };
     await tx.execute(sql`update passes set ${buildAssignments(changes)} where id = ${pass.id}`);
+    await runFeatureHooks(context, 'onPassClaimed', tx, pass);
     await sendMessage(tx, [pass.userId], {
       title: 'Your pass was claimed',
       body: `The ${PASS_KINDS[pass.kind].label} pass that you sent for ${event.title} is now in your friend's Wallet.`,
       path: '/wallet',
     });
     for (const userId of [pass.userId, user.id]) tx.sendHint(getUserRoom(userId), 'wallet');
-    const [claimedPass] = await listHeldPasses(tx, user.id, sql`p.id = ${pass.id}`);
+    const [claimedPass] = await listHeldPasses(
+      tx,
+      { userId: user.id, now: tx.now },
+      sql`p.id = ${pass.id}`,
+    );
     return claimedPass;
   });
 }

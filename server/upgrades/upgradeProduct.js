@@ -100,7 +100,9 @@ export const upgradeProduct = {
     await takeStock(tx, { passTypeId, kind, quantity: 1 });
   },
 
-  async describe(db, { quote, user }) {
-    return { passes: await listHeldPasses(db, user.id, sql`p.id = ${quote.refId}`) };
+  async describe(db, { quote, user, now }) {
+    return {
+      passes: await listHeldPasses(db, { userId: user.id, now }, sql`p.id = ${quote.refId}`),
+    };
   },
 };

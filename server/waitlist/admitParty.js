@@ -11,7 +11,7 @@ import { assertEventLive, loadEvent } from '../events/eventState.js';
 import { admitPeople, assertRoomFor, lockDoorCount } from '../occupancy/admissions.js';
 import { issuePasses } from '../passes/issuePasses.js';
 import { loadEntry } from './entries.js';
-import { assertInLine, closeEntries } from './lineChanges.js';
+import { assertInLine, markAdmitted } from './lineChanges.js';
 import { changeEntry } from './queue.js';
 
 // Passes that are being sent to a friend are spent last.
@@ -24,6 +24,20 @@ function buildPartyPassQuery(entry) {
 
 async function countUncoveredPeople(db, entry) {
   return entry.partySize - (await db.queryRows(buildPartyPassQuery(entry))).length;
+}
+
+// If `admit` is refused as full, marks the party's passes for a refund at the end of the event.
+async function recordFullRefusal(db, { entry, now }, admit) {
+  try {
+    return await admit();
+  } catch (error) {
+    if (error.code === 'venue_full') {
+      await db.execute(sql`
+        update passes set refused_full_at = ${now}
+        where id = any(array(${buildPartyPassQuery(entry)}))`);
+    }
+    throw error;
+  }
 }
 
 function assertQuantityMatches(basket, uncoveredCount) {
@@ -43,10 +57,7 @@ async function admitEntry(tx, { event, entry, staffId, override, sale }) {
     staffId,
     override,
   });
-  await closeEntries(tx, 'admitted', sql`id = ${entry.id}`);
-  await tx.execute(
-    sql`update waitlist_entries set admitted_count = party_size where id = ${entry.id}`,
-  );
+  await markAdmitted(tx, sql`id = ${entry.id}`, entry.partySize);
   const spentPasses = await tx.queryRows(sql`
     update passes set status = 'used', scanned_at = ${tx.now}, scanned_by = ${staffId}
     where id = any(array(${buildPartyPassQuery(entry)})) returning id`);
@@ -93,7 +104,9 @@ export const partyEntryProduct = {
   async recheck(db, { quote: { basket }, event, now }) {
     const entry = await loadEntry(db, basket.entryId, now);
     assertInLine(entry);
-    assertRoomFor(event, entry.partySize, basket.override);
+    await recordFullRefusal(db, { entry, now }, () =>
+      assertRoomFor(event, entry.partySize, basket.override),
+    );
     assertQuantityMatches(basket, await countUncoveredPeople(db, entry));
   },
 
@@ -115,8 +128,10 @@ async function admitWithTender(context, { user, entry, tender, override }) {
   const { db, clock } = context;
   const quantity = await countUncoveredPeople(db, entry);
   if (tender === 'free' || quantity === 0) {
+    // The empty sale keeps a pass that is claimed or refunded meanwhile from becoming a free entry.
+    const sale = tender === 'free' ? undefined : { quantity };
     return changeEntry(db, entry.id, (tx, event, lockedEntry) =>
-      admitEntry(tx, { event, entry: lockedEntry, staffId: user.id, override }),
+      admitEntry(tx, { event, entry: lockedEntry, staffId: user.id, override, sale }),
     );
   }
   assertInLine(entry);
@@ -140,15 +155,9 @@ async function admitWithTender(context, { user, entry, tender, override }) {
  */
 export async function admitParty(context, { entryId, ...admission }) {
   const { db, clock } = context;
-  const entry = await loadEntry(db, entryId, clock.now());
-  try {
-    return await admitWithTender(context, { entry, ...admission });
-  } catch (error) {
-    if (error.code === 'venue_full') {
-      await db.execute(sql`
-        update passes set refused_full_at = ${clock.now()}
-        where id = any(array(${buildPartyPassQuery(entry)}))`);
-    }
-    throw error;
-  }
+  const now = clock.now();
+  const entry = await loadEntry(db, entryId, now);
+  return recordFullRefusal(db, { entry, now }, () =>
+    admitWithTender(context, { entry, ...admission }),
+  );
 }

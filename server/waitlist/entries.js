@@ -11,22 +11,34 @@ import {
 } from './lineStats.js';
 
 const RECENT_ENTRY_COUNT = 30;
+const eventEndColumn = sql`(select ends_at from events where id = w.event_id) as event_ends_at`;
+
+// Deadlines are judged here, so the status is right before a sweep records it.
+function getEntryStatus({ status, eventEndsAt, callExpiresAt }, now) {
+  if (callExpiresAt && now >= callExpiresAt) return 'no_show';
+  return isInLine({ status }) && now >= eventEndsAt ? 'left' : status;
+}
 
 function toEntry(row, now) {
   const callExpiresAt =
     row.status === 'called' ? addMilliseconds(row.calledAt, CALL_TIMEOUT_MS) : null;
-  const status = callExpiresAt && now >= callExpiresAt ? 'no_show' : row.status;
+  const status = getEntryStatus({ ...row, callExpiresAt }, now);
   return { ...row, status, callExpiresAt, position: isInLine({ status }) ? row.position : null };
 }
 
-/** The latest entry that matches `condition`, which is SQL over `waitlist_entries w`. */
+/**
+ * Of the entries that match `condition` (SQL over `waitlist_entries w`), the one that was in line last.
+ * That is not always the one that joined last, because a no-show can be put back.
+ */
 export async function findEntry(db, condition, now) {
   const row = await db.queryRow(sql`
-    select w.*, line.admit_interval_seconds,
+    select w.*, ${eventEndColumn}, line.admit_interval_seconds,
       (select count(*) from waitlist_entries ahead
         where ahead.event_id = w.event_id and ahead.sequence_number <= w.sequence_number
           and ${buildInLineCondition('ahead', now)}) as position
-    from (select * from waitlist_entries w where ${condition} order by sequence_number desc limit 1) w,
+    from (
+      select * from waitlist_entries w where ${condition}
+      order by closed_at desc nulls first, sequence_number desc limit 1) w,
     lateral (${buildLineStatsQuery(sql`w.event_id`, now)}) line`);
   if (!row) return null;
   const entry = toEntry(row, now);
@@ -68,7 +80,7 @@ export async function listDoorEntries({ db, clock }, eventId, view) {
       : sql`w.status in ('admitted', 'no_show') and w.closed_at is not null
           order by w.closed_at desc limit ${RECENT_ENTRY_COUNT}`;
   const rows = await db.queryRows(sql`
-    select w.id, w.event_id, w.status, w.party_size, w.joined_at, w.called_at,
+    select w.id, w.event_id, w.status, w.party_size, w.joined_at, w.called_at, ${eventEndColumn},
       coalesce((select name from users where id = w.user_id), w.guest_name, 'Guest') as name,
       (select count(*) from passes
         where user_id = w.user_id and event_id = w.event_id and status = 'active') as pass_count

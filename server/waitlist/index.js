@@ -1,7 +1,8 @@
 import { getWaitlistRoom } from '../core/rooms.js';
 import { sql } from '../core/sql.js';
 import { partyEntryProduct } from './admitParty.js';
-import { closeEntries, closeLine, recordTimedOutCalls } from './lineChanges.js';
+import { eraseUserEntries } from './eraseUserEntries.js';
+import { closeLine, recordTimedOutCalls } from './lineChanges.js';
 import { registerDoorWaitlistRoutes, registerGuestWaitlistRoutes } from './routes.js';
 
 export const waitlistFeature = {
@@ -11,7 +12,7 @@ export const waitlistFeature = {
   onEventCancelled: closeLine,
   onEventEnded: closeLine,
   onWaitlistDisabled: closeLine,
-  onAccountDeleted: (tx, userId) => closeEntries(tx, 'left', sql`user_id = ${userId}`),
+  onAccountDeleted: eraseUserEntries,
   async listRooms(db, userId) {
     const entries = await db.queryRows(sql`
       select event_id from waitlist_entries where user_id = ${userId} and status in ('waiting', 'called')`);

@@ -36,6 +36,14 @@ export async function closeEntries(tx, status, condition) {
   return entries.map((entry) => entry.userId);
 }
 
+/** Counts `headCount` people against the matching entry, and admits it if it is still in line. */
+export async function markAdmitted(tx, condition, headCount) {
+  await tx.execute(
+    sql`update waitlist_entries set admitted_count = admitted_count + ${headCount} where ${condition}`,
+  );
+  await closeEntries(tx, 'admitted', condition);
+}
+
 export async function markNoShows(tx, event, condition) {
   const userIds = await closeEntries(tx, 'no_show', sql`event_id = ${event.id} and ${condition}`);
   await sendMessage(tx, userIds, {

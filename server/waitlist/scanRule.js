@@ -1,7 +1,6 @@
 import { formatCount } from '../../rules/text.js';
 import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
 import { sql } from '../core/sql.js';
-import { closeEntries } from './lineChanges.js';
 import { buildInLineCondition } from './lineStats.js';
 
 const FOLLOW_WINDOW_MS = 10 * MINUTE_MS;
@@ -30,12 +29,4 @@ export function buildHolderStandingQuery({ eventId, holderId, now }) {
 export function describeStanding({ entryId, partiesAhead }) {
   const ahead = `${formatCount(partiesAhead, 'party', 'parties')} ahead`;
   return entryId ? `Still on the waitlist: ${ahead}` : `Join the waitlist first: ${ahead}`;
-}
-
-/** Counts one scanned person against the entry, and admits the entry if it is still in line. */
-export async function recordScannedEntry(tx, entryId) {
-  await closeEntries(tx, 'admitted', sql`id = ${entryId}`);
-  await tx.execute(
-    sql`update waitlist_entries set admitted_count = admitted_count + 1 where id = ${entryId}`,
-  );
 }
