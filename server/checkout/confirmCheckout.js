@@ -1,5 +1,6 @@
 import { ConflictError } from '../core/errors.js';
 import { assertCanSell, isSettled, loadSale } from './sales.js';
+import { chargeSchema } from './schemas.js';
 import { getSettledOutcome, NOT_CHARGED_OUTCOME, settleSale } from './settleSale.js';
 
 const PENDING_OUTCOME = { status: 'pending', message: 'Confirming payment' };
@@ -7,7 +8,7 @@ const PENDING_OUTCOME = { status: 'pending', message: 'Confirming payment' };
 /** Asks the provider about a checkout. `providerRef` comes from the app and is only a hint. */
 export async function lookUpCharge({ billing, log }, { productRef, providerRef }) {
   try {
-    const charge = await billing.lookup({ productRef, providerRef });
+    const charge = chargeSchema.parse(await billing.lookup({ productRef, providerRef }));
     const isForeignCharge = charge.status === 'succeeded' && charge.productRef !== productRef;
     return isForeignCharge ? { status: 'unpaid' } : charge;
   } catch (error) {

@@ -34,7 +34,7 @@ export async function loadSale(context, quoteId) {
 }
 
 export function isSettled(payment) {
-  return payment.status === 'succeeded' || payment.status === 'refunded';
+  return payment?.status === 'succeeded' || payment?.status === 'refunded';
 }
 
 /** A staff member who was removed after making a quote cannot finish that sale. */

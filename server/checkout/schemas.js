@@ -33,4 +33,17 @@ export function createConfirmReply(products) {
     .extend({ status: z.enum(['fulfilled', 'refunded', 'pending', 'failed']) });
 }
 
+/** The result of `billing.lookup`. */
+export const chargeSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.enum(['unpaid', 'pending']) }),
+  z.object({
+    status: z.literal('succeeded'),
+    productRef: z.string(),
+    providerRef: z.string().min(1),
+    quoteId: z.string(),
+    amount: z.int().positive(),
+    currency: z.string().regex(/^[A-Z]{3}$/),
+  }),
+]);
+
 export const tenderSchema = z.enum(['card', 'cash']);

@@ -1,6 +1,6 @@
 import { calculateIncludedTax } from '../../rules/money.js';
 import { addMilliseconds } from '../../rules/time.js';
-import { ConflictError, ServiceUnavailableError } from '../core/errors.js';
+import { ApiError, ConflictError, ServiceUnavailableError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
 import { assertEventOpen } from '../events/eventState.js';
 import { assertCanSell, CHECKOUT_LIFETIME_MS, isSettled, loadSale } from './sales.js';
@@ -53,17 +53,12 @@ function insertPendingPayment(db, { quote, event, product }, { productRef, now }
       ${tax}, ${quote.credit}, ${quote.currency}, ${event.payoutAccountId}, ${productRef},
       ${JSON.stringify(receipt)}, ${now})
     on conflict (quote_id) do update set quote_id = excluded.quote_id
-    returning product_ref`);
+    returning product_ref, status`);
 }
 
-/** Rechecks the quote and records its pending payment. Repeating it returns the same productRef. */
-export async function startCheckout(context, { quoteId, user }) {
+async function recheckAndRecordPayment(context, sale, user) {
   const { db, clock } = context;
-  const sale = await loadSale(context, quoteId);
   const { quote, payment, event, product } = sale;
-  assertCanSell(product, user);
-  if (payment && isSettled(payment)) return { productRef: payment.productRef };
-
   const now = clock.now();
   if (now >= (payment ?? quote).expiresAt || quote.currency !== event.currency) {
     throw new ConflictError('quote_expired', 'This price has expired. Get a new one to continue.');
@@ -75,8 +70,27 @@ export async function startCheckout(context, { quoteId, user }) {
   const checkout = { productRef: await prepareCharge(context, sale), now };
   if (!product.hold) return insertPendingPayment(db, sale, checkout);
   return db.runEventTransaction(event.id, async (tx) => {
-    const pendingPayment = await insertPendingPayment(tx, sale, checkout);
-    await product.hold(tx, { quote, until: addMilliseconds(now, CHECKOUT_LIFETIME_MS) });
-    return pendingPayment;
+    const recordedPayment = await insertPendingPayment(tx, sale, checkout);
+    // A concurrent checkout may have been confirmed already, and then the goods need no hold.
+    if (!isSettled(recordedPayment)) {
+      await product.hold(tx, { quote, until: addMilliseconds(now, CHECKOUT_LIFETIME_MS) });
+    }
+    return recordedPayment;
   });
+}
+
+/** Rechecks the quote and records its pending payment. Repeating it returns the same productRef. */
+export async function startCheckout(context, { quoteId, user }) {
+  const sale = await loadSale(context, quoteId);
+  assertCanSell(sale.product, user);
+  if (isSettled(sale.payment)) return { productRef: sale.payment.productRef };
+  try {
+    return await recheckAndRecordPayment(context, sale, user);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    // If the sale was settled meanwhile, the recheck failed against the buyer's own goods.
+    const { payment } = await loadSale(context, quoteId);
+    if (!isSettled(payment)) throw error;
+    return { productRef: payment.productRef };
+  }
 }

@@ -5,11 +5,13 @@ import { startDevServer } from '../../dev/server/startDevServer.js';
 import { MINUTE_MS, SECOND_MS } from '../../rules/time.js';
 import {
   addPassType,
+  addTable,
   advanceClock,
   chargeQuote,
   connectToServer,
   createScenario,
   createUserClient,
+  payQuote,
   purchaseBasket,
   signUp,
   startTestServer,
@@ -51,6 +53,45 @@ test('a charge for the wrong amount is refunded instead of fulfilled', async (te
   }));
   assert.equal(result.status, 'refunded');
   assert.match(result.message, /\$1\.00 is being refunded/);
+});
+
+test('a charge that is reported without a providerRef stays pending', async (testContext) => {
+  const result = await purchaseWithBilling(testContext, (billing) => ({
+    ...billing,
+    lookup: async (checkout) => ({ ...(await billing.lookup(checkout)), providerRef: undefined }),
+  }));
+  assert.equal(result.status, 'pending');
+});
+
+test('a slow table checkout returns its productRef after a repeat of it was confirmed', async (testContext) => {
+  const prepareCallbacks = [];
+  const server = await startTestServer({
+    wrapServices: (services) => ({
+      ...services,
+      billing: {
+        ...services.billing,
+        async prepare(checkout) {
+          await prepareCallbacks.shift()?.();
+          return services.billing.prepare(checkout);
+        },
+      },
+    }),
+  });
+  testContext.after(() => server.close());
+  const scenario = await createScenario(server);
+  const table = await addTable(scenario);
+  const guest = await signUp(server);
+  const quote = await guest.post('/quotes', {
+    eventId: scenario.event.id,
+    tableId: table.id,
+    partySize: 2,
+  });
+  prepareCallbacks.push(() => payQuote(server, guest, quote));
+
+  const { productRef } = await guest.post(`/quotes/${quote.id}/checkout`);
+
+  assert.match(productRef, /^product_/);
+  assert.equal((await guest.get('/wallet')).bookings[0].status, 'confirmed');
 });
 
 test('a checkout begun in time survives a restart and the end of its quote', async (testContext) => {
