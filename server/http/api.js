@@ -65,8 +65,10 @@ export async function registerApi(api, { context }) {
     },
     () => context.db.queryRow(sql`select true as ready`),
   );
-  api.get('/openapi.json', { config: { access: PUBLIC }, schema: { hide: true } }, () =>
-    api.swagger(),
+  api.get(
+    '/openapi.json',
+    { config: { access: PUBLIC }, schema: { summary: 'Get this OpenAPI document' } },
+    () => api.swagger(),
   );
   for (const registerRoutes of context.features.flatMap((feature) => feature.routes ?? [])) {
     await api.register(async (scope) => registerRoutes(scope, context));

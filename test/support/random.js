@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+export const TEST_SEED = Number(process.env.TEST_SEED ?? 1);
+
 /** A pseudorandom generator whose sequence depends only on `seed`, a number or a string. */
 export function createRandom(seed) {
   let drawCount = 0;
@@ -15,6 +17,7 @@ export function createRandom(seed) {
 
   return {
     drawInteger,
+    drawSeed: () => drawInteger(0, 2 ** 30),
     drawBoolean: (probability = 0.5) => drawFraction() < probability,
     /** Returns undefined if `items` is empty. */
     drawItem: (items) => items[drawInteger(0, items.length - 1)],

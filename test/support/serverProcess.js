@@ -28,6 +28,7 @@ export function spawnServer(entryUrl, environment) {
     waitForExit,
     getOutput: () => output,
     sendMessage: (message) => child.send(message),
+    addMessageListener: (listener) => child.on('message', listener),
     waitForUrl: () =>
       waitUntil(() => {
         if (!isRunning()) throw new Error(`Server exited before listening:\n${output}`);
