@@ -5,12 +5,12 @@ export const PASS_KINDS = {
   bypass: { label: 'Bypass', description: 'Skip the line', skipsWaitlist: true },
   girls_night: {
     label: 'Girls Night',
-    description: 'Skip the line, with one drink on the house',
+    description: 'Skip the line',
     skipsWaitlist: true,
   },
   vip: {
     label: 'VIP',
-    description: 'A reserved spot, bottle service and drinks on the house',
+    description: 'No line, a reserved spot and bottle service',
     skipsWaitlist: true,
   },
 };

@@ -15,10 +15,13 @@ export async function getOverview({ db, clock }, venueId) {
     from events e join venues v on v.id = e.venue_id, lateral (${buildLineStatsQuery(sql`e.id`, now)}) line
     where e.venue_id = ${venueId} and e.status = 'published' and e.ends_at > ${now} and e.tonight_from <= ${now}
     order by e.starts_at, e.title`);
-  const { timezone, capacity, stuckRefundCount, ...setup } = await db.queryRow(sql`
+  const { timezone, capacity, stuckRefundCount, latestEventNight, ...setup } =
+    await db.queryRow(sql`
     select v.timezone, v.capacity,
       (select count(*) from refunds where venue_id = v.id and status = 'pending' and failure_count > 0)
         as stuck_refund_count,
+      (select max(night) from events
+        where venue_id = v.id and status <> 'draft' and starts_at <= ${now}) as latest_event_night,
       first_event.id as event_id, coalesce(first_event.status <> 'draft', false) as has_published,
       exists (select from pass_types where event_id = first_event.id) as has_pass_type,
       exists (select from menu_items where venue_id = v.id and deleted_at is null) as has_menu,
@@ -29,6 +32,7 @@ export async function getOverview({ db, clock }, venueId) {
     where v.id = ${venueId}`);
   return {
     night: getNightStart(now, timezone).toISODate(),
+    latestEventNight,
     capacity,
     stuckRefundCount,
     setup,

@@ -16,6 +16,7 @@ export const scopeQuery = z
 
 export const overviewReply = z.object({
   night: z.string(),
+  latestEventNight: z.string().nullable(),
   capacity: z.number(),
   stuckRefundCount: z.number(),
   setup: z.object({

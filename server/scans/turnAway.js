@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../rules/time.js';
+import { TURN_AWAY_WINDOW_MS } from '../../rules/door.js';
 import { logActivity } from '../activity/logActivity.js';
 import { ConflictError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
@@ -8,8 +8,6 @@ import { lockDoorCount, undoAdmission } from '../occupancy/admissions.js';
 import { refundPasses } from '../passes/refundPasses.js';
 import { refundBookings } from '../tables/refundBookings.js';
 import { releaseVipSeat } from '../tables/vipSeating.js';
-
-const TURN_AWAY_WINDOW_MS = 5 * MINUTE_MS;
 
 function assertCanTurnAway(scan, now) {
   if (!scan.accepted || scan.purpose !== 'entry')

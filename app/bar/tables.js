@@ -1,0 +1,10 @@
+import { FloorPlan } from '../../components/station/FloorPlan';
+import { StationScreen } from '../../components/station/StationScreen';
+
+export default function BarTablesScreen() {
+  return (
+    <StationScreen title="Tables" isScrollable={false}>
+      <FloorPlan />
+    </StationScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { SignInGate } from '../../components/shell/SignInGate';
+import { StackNavigator } from '../../components/shell/StackNavigator';
+
+export default function CheckoutLayout() {
+  return (
+    <SignInGate title="Checkout">
+      <StackNavigator />
+    </SignInGate>
+  );
+}

@@ -1,0 +1,10 @@
+import { DoorScreen } from '../../components/door/DoorScreen';
+import { FloorPlan } from '../../components/station/FloorPlan';
+
+export default function DoorTablesScreen() {
+  return (
+    <DoorScreen title="Tables">
+      <FloorPlan canSeat />
+    </DoorScreen>
+  );
+}

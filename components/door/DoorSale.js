@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { api } from '../../lib/api';
+import { useServices } from '../../lib/AppContext';
+import { usePayment } from '../../lib/hooks/usePayment';
+import { useDoorPrice } from '../../lib/queries/door';
+import { useWorkingEvent, useWorkspace } from '../../lib/workspaces';
+import { formatMoney } from '../../rules/money';
+import { MAX_PARTY_SIZE } from '../../rules/waitlist';
+import { TenderButtons } from '../station/TenderButtons';
+import { BalanceCard, Button, Card, Column, EmptyState, QueryView, Row, Stepper } from '../ui';
+import { DoorPassSheet } from './DoorPassSheet';
+import { OverrideSwitch } from './PartyTenderPanel';
+
+function DoorSaleForm({ unitPrice, onSold }) {
+  const { cardReader } = useServices();
+  const { currency } = useWorkspace();
+  const eventId = useWorkingEvent().id;
+  const [quantity, setQuantity] = useState(1);
+  const [override, setOverride] = useState(false);
+  const payment = usePayment({
+    paymentKey: 'door-sale',
+    provider: cardReader,
+    onFulfilled: onSold,
+  });
+  const total = quantity * unitPrice;
+  const sellEntry = (tender) =>
+    payment.pay(() =>
+      api.quotes.createForDoor(eventId, { quantity, tender, override, expectedTotal: total }),
+    );
+  return (
+    <>
+      <BalanceCard label="Entry at the door" value={formatMoney(total, currency)} />
+      <Row title="People" subtitle={`${formatMoney(unitPrice, currency)} each`}>
+        <Stepper
+          label="people"
+          value={quantity}
+          maximum={MAX_PARTY_SIZE}
+          disabled={payment.isLocked}
+          onChange={setQuantity}
+        />
+      </Row>
+      <OverrideSwitch payment={payment} value={override} onChange={setOverride} />
+      <TenderButtons payment={payment} total={total} onTender={sellEntry} />
+    </>
+  );
+}
+
+export function DoorSale() {
+  const priceQuery = useDoorPrice(useWorkingEvent().id);
+  const [lastPaymentId, setLastPaymentId] = useState(null);
+  const [isShowingPass, setIsShowingPass] = useState(false);
+  return (
+    <ScrollView tabIndex={0}>
+      <Column className="gap-4 p-4">
+        <QueryView query={priceQuery}>
+          {({ price }) =>
+            price === null ? (
+              <EmptyState
+                icon="pricetag"
+                title="No door price"
+                message="A manager can set one on the event, or add a Cover pass."
+              />
+            ) : (
+              <DoorSaleForm
+                key={lastPaymentId}
+                unitPrice={price}
+                onSold={({ paymentId }) => setLastPaymentId(paymentId)}
+              />
+            )
+          }
+        </QueryView>
+        {lastPaymentId && (
+          <Card role="status" stripeTone="green">
+            <Row
+              icon="checkmark-circle"
+              tone="green"
+              title="Paid and admitted"
+              subtitle="Last sale"
+            >
+              <Button
+                variant="secondary"
+                isCompact
+                label="Door pass"
+                onPress={() => setIsShowingPass(true)}
+              />
+            </Row>
+          </Card>
+        )}
+        {isShowingPass && (
+          <DoorPassSheet originId={lastPaymentId} onClose={() => setIsShowingPass(false)} />
+        )}
+      </Column>
+    </ScrollView>
+  );
+}

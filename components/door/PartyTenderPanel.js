@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { api } from '../../lib/api';
+import { useServices } from '../../lib/AppContext';
+import { usePayment } from '../../lib/hooks/usePayment';
+import { useDoorPrice } from '../../lib/queries/door';
+import { useToast } from '../../lib/ToastContext';
+import { useWorkspace } from '../../lib/workspaces';
+import { formatMoney } from '../../rules/money';
+import { formatCount } from '../../rules/text';
+import { TenderButtons } from '../station/TenderButtons';
+import { Button, IconButton, Row, SwitchRow } from '../ui';
+
+export function OverrideSwitch({ payment, value, onChange }) {
+  if (!value && payment.errorCode !== 'venue_full') return null;
+  return (
+    <SwitchRow
+      label="Admit past capacity"
+      hint="This is logged"
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+/** Takes cash, card or a free entry for the part of a party that holds no pass, then admits it. */
+export function PartyTenderPanel({ entry, onClose }) {
+  const { cardReader } = useServices();
+  const { currency } = useWorkspace();
+  const showToast = useToast();
+  const [override, setOverride] = useState(false);
+  const unitPrice = useDoorPrice(entry.eventId).data?.price ?? null;
+  const unpaidCount = entry.partySize - entry.passCount;
+  const total = unitPrice * unpaidCount;
+
+  function finishAdmission() {
+    showToast(`${entry.name} admitted`);
+    onClose();
+  }
+  const payment = usePayment({
+    paymentKey: entry.id,
+    provider: cardReader,
+    onFulfilled: finishAdmission,
+  });
+
+  function admitParty(tender) {
+    payment.pay(async () => {
+      const { quote } = await api.waitlist.admit(entry.id, {
+        tender,
+        override,
+        expectedTotal: total,
+      });
+      // Only a card leaves a quote to pay; otherwise the party is already in.
+      if (!quote) finishAdmission();
+      return quote;
+    });
+  }
+
+  return (
+    <>
+      <Row
+        title={`${entry.name}: ${formatCount(unpaidCount, 'person', 'people')} without a pass`}
+        subtitle={
+          unitPrice === null
+            ? 'This event has no door price'
+            : `${formatMoney(total, currency)} to pay`
+        }
+      >
+        <IconButton label="Don't admit yet" icon="close" onPress={onClose} />
+      </Row>
+      <OverrideSwitch payment={payment} value={override} onChange={setOverride} />
+      <TenderButtons
+        payment={payment}
+        total={total}
+        disabled={unitPrice === null}
+        onTender={admitParty}
+      />
+      <Button
+        variant="link"
+        isCompact
+        label="Free entry (logged)"
+        disabled={payment.isLocked}
+        onPress={() => admitParty('free')}
+      />
+    </>
+  );
+}

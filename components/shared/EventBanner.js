@@ -1,0 +1,27 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { GRADIENTS, radii } from '../../lib/theme';
+import { formatTimeRange } from '../../rules/time';
+import { Text } from '../ui';
+import { Mark } from './Mark';
+
+const MARK_STYLE = { position: 'absolute', right: -20, top: -10, opacity: 0.14 };
+
+export function EventBanner({ event, isRounded = true }) {
+  return (
+    <LinearGradient
+      colors={GRADIENTS.accent}
+      style={{ padding: 20, gap: 2, overflow: 'hidden', borderRadius: isRounded ? radii.xl : 0 }}
+    >
+      <Mark size={140} style={MARK_STYLE} />
+      <Text variant="eyebrow" tone="white" numberOfLines={1}>
+        {event.venueName}
+      </Text>
+      <Text variant="display" tone="white" numberOfLines={2}>
+        {event.title}
+      </Text>
+      <Text variant="label" tone="white">
+        {formatTimeRange(event)}
+      </Text>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button, Card, CODE_INPUT_PROPS, Input, Row } from '../ui';
+import { ScannerCamera } from './ScannerCamera';
+import { summarizeResult } from './ScanResult';
+
+// After this a result shrinks to a card, so an old green is never taken for the next guest's.
+const FLOOD_DURATION_MS = 8000;
+
+export function ManualCodeEntry({ scanner }) {
+  const [code, setCode] = useState('');
+  function submitCode() {
+    if (code.trim() === '') return;
+    Keyboard.dismiss();
+    scanner.scan({ code });
+    setCode('');
+  }
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <Input
+          label="Type a code"
+          placeholder="Type a code"
+          icon="keypad-outline"
+          value={code}
+          onChangeText={setCode}
+          onSubmitEditing={submitCode}
+          enterKeyHint="go"
+          {...CODE_INPUT_PROPS}
+        />
+      </View>
+      <Button label="Check" isBusy={scanner.isPending} onPress={submitCode} />
+    </View>
+  );
+}
+
+/** The camera keeps reading under a result. `renderResult(dismiss)` returns the ScanResult to show. */
+export function CodeScanner({ scanner, renderResult }) {
+  const { result } = scanner;
+  const [dismissedResult, setDismissedResult] = useState(null);
+  const isFlooded = result !== null && result !== dismissedResult;
+
+  useEffect(() => {
+    if (!isFlooded || !result.isAccepted) return undefined;
+    const timer = setTimeout(() => setDismissedResult(result), FLOOD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFlooded, result]);
+
+  return (
+    <View className="flex-1 bg-night">
+      <View className="flex-1">
+        <ScannerCamera onCode={(code) => scanner.scan({ code })} />
+      </View>
+      {result && !isFlooded && (
+        <Card
+          className="m-3"
+          stripeTone={result.isAccepted ? 'green' : 'red'}
+          onPress={() => setDismissedResult(null)}
+        >
+          <Row
+            icon={result.isAccepted ? 'checkmark-circle' : 'close-circle'}
+            tone={result.isAccepted ? 'green' : 'red'}
+            title={`Last scan: ${summarizeResult(result).title}`}
+            subtitle={summarizeResult(result).subtitle}
+          />
+        </Card>
+      )}
+      {isFlooded && renderResult(() => setDismissedResult(result))}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getKindLabel, joinDetails } from '../../lib/labels';
+import { Badge, ButtonRow, Icon, Text } from '../ui';
+import { Entrance } from '../ui/Entrance';
+
+/** Green shows who it is; red shows why. */
+export function summarizeResult({ isAccepted, name, kind, message }) {
+  const kindLabel = kind && getKindLabel(kind);
+  return isAccepted
+    ? { title: name, subtitle: joinDetails(kindLabel, message) }
+    : { title: message, subtitle: joinDetails(name, kindLabel) };
+}
+
+/** Floods its parent green or red. `children` are the buttons for what comes next. */
+export function ScanResult({ result, children }) {
+  const { title, subtitle } = summarizeResult(result);
+  return (
+    <View
+      role="alert"
+      aria-label={result.isAccepted ? 'Scan accepted' : 'Scan refused'}
+      style={StyleSheet.absoluteFill}
+      className={result.isAccepted ? 'bg-success' : 'bg-danger'}
+    >
+      <ScrollView
+        tabIndex={0}
+        contentContainerClassName="grow items-center justify-center gap-1 px-4 py-2"
+      >
+        <Entrance key={result.attemptId} effect="zoom">
+          <Icon
+            name={result.isAccepted ? 'checkmark-circle' : 'close-circle'}
+            tone="white"
+            size={72}
+          />
+        </Entrance>
+        <Text variant="hero" tone="white" className="max-w-full text-center">
+          {title}
+        </Text>
+        <Text variant="section" tone="white" className="max-w-full text-center">
+          {subtitle}
+        </Text>
+        {result.underDrinkingAge && (
+          <Badge icon="warning" tone="amber" label="Under drinking age: no alcohol" />
+        )}
+      </ScrollView>
+      <View className="w-full max-w-[600px] self-center px-4 pb-3">
+        <ButtonRow>{children}</ButtonRow>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { cacheStorage } from '../../lib/services/cacheStorage';
+export { tokenStorage } from '../../lib/services/tokenStorage';

@@ -1,0 +1,1 @@
+export const consoleReporter = { record: (error) => console.warn(error) };

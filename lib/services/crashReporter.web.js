@@ -1,0 +1,6 @@
+import { consoleReporter } from './consoleReporter';
+
+// Crashlytics has no browser SDK.
+export function createCrashReporter() {
+  return consoleReporter;
+}
