@@ -7,17 +7,29 @@ import { getUserRoom } from './rooms.js';
 const FLUSH_INTERVAL_MS = 25;
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
-// The adapter never releases a LISTEN connection that the database closed, which would exhaust the
-// pool after a few reconnects.
-function releaseClosedClients(pool) {
-  const acquiredClients = new Set();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (acquiredClients.has(client)) client.release(true);
-    }),
-  );
+// The adapter calls connect() only for its LISTEN connection. It never releases one that was lost, and
+// reconnects twice if that happened during LISTEN. Either would exhaust the pool, so this wrapper
+// releases a lost connection and leaves a duplicate attempt pending forever.
+function limitToOneListener(pool) {
+  let hasListener = false;
+  return {
+    query: (text, values) => pool.query(text, values),
+    async connect() {
+      if (hasListener || pool.ending) return new Promise(() => {});
+      hasListener = true;
+      try {
+        const client = await pool.connect();
+        client.on('end', () => {
+          hasListener = false;
+          client.release(true);
+        });
+        return client;
+      } catch (error) {
+        hasListener = false;
+        throw error;
+      }
+    },
+  };
 }
 
 /**
@@ -26,10 +38,9 @@ function releaseClosedClients(pool) {
  */
 export function createLiveServer({ httpServer, databaseUrl, log, findRooms }) {
   const pool = createPool({ databaseUrl, log, max: 3 });
-  releaseClosedClients(pool);
   const logError = (error) => log.warn(`Live updates failed: ${error.message}`);
   const io = new Server(httpServer, {
-    adapter: createAdapter(pool, { errorHandler: logError }),
+    adapter: createAdapter(limitToOneListener(pool), { errorHandler: logError }),
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,

@@ -15,6 +15,32 @@ async function endOutageAfterFailedSweep({ proxy }, { serverProcess }) {
   proxy.endOutage();
 }
 
+async function subscribeAcrossProcesses(testContext, stack) {
+  const [apiServer, socketServer] = await Promise.all([stack.startServer(), stack.startServer()]);
+  const { manager, event } = await createScenario(apiServer);
+  const socket = io(socketServer.url, {
+    transports: ['websocket'],
+    auth: { token: manager.token },
+  });
+  testContext.after(() => socket.close());
+  await once(socket, 'subscribed');
+
+  // Hints are not queued, so the change is repeated until the listener has reconnected.
+  function waitForHint() {
+    const hints = [];
+    socket.on('changed', (hint) => hints.push(hint));
+    return waitUntil(
+      async () => {
+        await manager.post(`/events/${event.id}/door/back-in`);
+        return hints[0];
+      },
+      { intervalMs: 200 },
+    );
+  }
+
+  return { socketServer, waitForHint };
+}
+
 test('requests get a 503 during an outage and succeed after it', async (testContext) => {
   const stack = await startProductionStack(testContext);
   const guest = await signUp(await stack.startServer());
@@ -64,24 +90,29 @@ test('sweeps resume after an outage', async (testContext) => {
 
 test('live hints reach another process after an outage', async (testContext) => {
   const stack = await startProductionStack(testContext);
-  const [server, otherServer] = await Promise.all([stack.startServer(), stack.startServer()]);
-  const { manager, event } = await createScenario(server);
-  const socket = io(otherServer.url, { transports: ['websocket'], auth: { token: manager.token } });
-  testContext.after(() => socket.close());
-  await once(socket, 'subscribed');
+  const { socketServer, waitForHint } = await subscribeAcrossProcesses(testContext, stack);
 
   stack.proxy.startOutage();
-  await endOutageAfterFailedSweep(stack, otherServer);
+  await endOutageAfterFailedSweep(stack, socketServer);
 
-  const hints = [];
-  socket.on('changed', (hint) => hints.push(hint));
-  // Hints are not queued, so those sent before the listener has reconnected are lost.
-  await waitUntil(
-    async () => {
-      await manager.post(`/events/${event.id}/door/back-in`);
-      return hints.length > 0;
-    },
-    { intervalMs: 200 },
-  );
-  assert.deepEqual(hints[0], { topic: 'door' });
+  assert.deepEqual(await waitForHint(), { topic: 'door' });
+});
+
+test('live hints resume after connections were lost during LISTEN', async (testContext) => {
+  const stack = await startProductionStack(testContext);
+  const { socketServer, waitForHint } = await subscribeAcrossProcesses(testContext, stack);
+  const droppedListenCount = 4;
+  let listenCount = 0;
+
+  stack.proxy.dropQueries((bytes) => {
+    if (!bytes.includes('LISTEN "socket.io')) return false;
+    listenCount += 1;
+    return listenCount <= droppedListenCount;
+  });
+  stack.proxy.dropConnections();
+  await waitUntil(() => listenCount > droppedListenCount);
+
+  assert.deepEqual(await waitForHint(), { topic: 'door' });
+  // A leaked listener connection would make the shutdown time out.
+  assert.equal(await socketServer.serverProcess.stop('SIGTERM'), 0);
 });

@@ -13,6 +13,7 @@ export async function startDatabaseProxy(upstreamUrl) {
   const upstreamAddress = getSocketAddress(upstreamUrl);
   const clientSockets = new Set();
   let isReachable = true;
+  let shouldDropQuery = () => false;
 
   const proxy = createServer({ noDelay: true }, (clientSocket) => {
     if (!isReachable) {
@@ -21,6 +22,9 @@ export async function startDatabaseProxy(upstreamUrl) {
     }
     clientSockets.add(clientSocket);
     const upstreamSocket = connect({ ...upstreamAddress, noDelay: true });
+    clientSocket.on('data', (bytes) => {
+      if (shouldDropQuery(bytes)) clientSocket.destroy();
+    });
     // An error on either socket reaches the other peer as a closed connection.
     pipeline(clientSocket, upstreamSocket, clientSocket, () => {
       clientSockets.delete(clientSocket);
@@ -42,6 +46,10 @@ export async function startDatabaseProxy(upstreamUrl) {
   return {
     databaseUrl: proxyUrl.href,
     dropConnections,
+    /** From now on, closes a connection when it sends bytes for which `predicate` is true. */
+    dropQueries(predicate) {
+      shouldDropQuery = predicate;
+    },
     startOutage() {
       isReachable = false;
       dropConnections();
