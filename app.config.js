@@ -5,8 +5,8 @@ const { palettes, fixedColors } = require('./lib/tokens.json');
 const APP_ID = process.env.APP_ID ?? 'app.handstamp';
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
-// The Firebase plugins fail without both files.
-const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+// With only one file, the Firebase plugins refuse to prebuild the other platform.
+const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST);
 const CAMERA_REASON = 'Handstamp uses the camera to scan passes and drink tokens.';
 
 const crashlyticsPlugins = [
@@ -64,6 +64,8 @@ module.exports = {
     },
     googleServicesFile: GOOGLE_SERVICES_JSON,
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'WRITE_SETTINGS',
       'SYSTEM_ALERT_WINDOW',
@@ -94,7 +96,8 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Handstamp uses your location to list events near you.',
+        locationWhenInUsePermission:
+          'Handstamp uses your location to list events near you, or to fill in where your venue is.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
