@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { AppState, Linking, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Linking, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { subscribeToAppState } from '../../lib/device/appState';
 import { prepareQrDecoder } from '../../lib/device/qrDecoder';
 import { useAction } from '../../lib/hooks/useAction';
 import { Button, Icon, IconButton, Text } from '../ui';
@@ -120,13 +121,10 @@ export function ScannerCamera({ onCode }) {
   });
 
   // Picks up a permission that was granted in the system's settings.
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && refreshPermission(),
-    );
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useEffect(
+    () => subscribeToAppState((state) => state === 'active' && refreshPermission()),
+    [refreshPermission],
+  );
 
   function retryCamera() {
     setHasFailed(false);

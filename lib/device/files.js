@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 export async function saveTextFile({ fileName, mimeType, text }) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  await file.write(text);
+  file.write(text);
   await shareAsync(file.uri, { mimeType });
 }
 

@@ -1,21 +1,30 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+// The `defaultChannel` of app.config.js.
+const CHANNEL_ID = 'default';
+
+async function createAndroidChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Orders and waitlist',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export async function requestNotificationPermission() {
   // Android 13 shows the permission prompt only once a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
-      name: 'Orders and waitlist',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createAndroidChannel();
   await Notifications.requestPermissionsAsync();
 }
 
 /** Returns the APNs or FCM token, or null while notifications are not allowed. */
 export async function getPushToken() {
   const { granted } = await Notifications.getPermissionsAsync();
-  return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+  if (!granted) return null;
+  // Before Android 13 the permission needs no prompt, so the channel may not exist yet.
+  await createAndroidChannel();
+  return (await Notifications.getDevicePushTokenAsync()).data;
 }
 
 export async function showLocalNotification({ title, body, path }) {
@@ -23,8 +32,13 @@ export async function showLocalNotification({ title, body, path }) {
   if (granted)
     await Notifications.scheduleNotificationAsync({
       content: { title, body, data: { path } },
-      trigger: null,
+      trigger: { channelId: CHANNEL_ID },
     });
+}
+
+// The custom keys of an APNs payload are in `trigger.payload`; all other data is in `content.data`.
+function getNotificationPath({ content, trigger }) {
+  return content.data?.path ?? trigger?.payload?.path;
 }
 
 /** Calls `openPath` for a tapped notification, including one that launched the app. */
@@ -38,7 +52,7 @@ export function subscribeToNotificationTaps(openPath) {
     }),
   });
   function handleResponse(response) {
-    const path = response?.notification.request.content.data?.path;
+    const path = response && getNotificationPath(response.notification.request);
     if (!path) return;
     Notifications.clearLastNotificationResponse();
     openPath(path);

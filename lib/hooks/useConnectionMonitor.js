@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { api } from '../api';
 import { connection } from '../api/client';
 import { useStoreValue } from '../AppContext';
+import { subscribeToAppState } from '../device/appState';
 
 const RECONNECT_INTERVAL_MS = 2000;
 
@@ -13,12 +13,7 @@ export function useConnectionMonitor() {
   const queryClient = useQueryClient();
   const isOffline = useStoreValue(connection, 'isOffline');
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToAppState((state) => focusManager.setFocused(state === 'active')), []);
 
   useEffect(() => {
     // NetInfo's own reachability check would call a third party's host.

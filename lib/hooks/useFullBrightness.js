@@ -1,8 +1,9 @@
 import * as Brightness from 'expo-brightness';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useServices } from '../AppContext';
+import { subscribeToAppState } from '../device/appState';
 
 let savedBrightness = null;
 // Changes run one after another, so a restore never overtakes the raise before it.
@@ -30,11 +31,9 @@ export function useFullBrightness() {
         lastChange = lastChange.then(() => applyBrightness(isRaised)).catch(crashReporter.record);
       }
       setRaised(true);
-      const subscription = AppState.addEventListener('change', (state) =>
-        setRaised(state === 'active'),
-      );
+      const unsubscribe = subscribeToAppState((state) => setRaised(state === 'active'));
       return () => {
-        subscription.remove();
+        unsubscribe();
         setRaised(false);
       };
     }, [crashReporter]),

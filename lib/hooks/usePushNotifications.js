@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useServices, useSessionToken } from '../AppContext';
+import { connection } from '../api/client';
+import { useServices, useSessionToken, useStoreValue } from '../AppContext';
+import { useAppState } from '../device/appState';
 import {
   requestNotificationPermission,
   subscribeToNotificationTaps,
@@ -15,10 +17,14 @@ async function registerDevice({ getPushToken, notifier }) {
 export function usePushNotifications() {
   const services = useServices();
   const token = useSessionToken();
+  const isActive = useAppState() === 'active';
+  const isOffline = useStoreValue(connection, 'isOffline');
 
+  // While the app is in the background, the permission may be granted or the push token replaced.
   useEffect(() => {
-    if (token) registerDevice(services).catch(services.crashReporter.record);
-  }, [token, services]);
+    if (token && isActive && !isOffline)
+      registerDevice(services).catch(services.crashReporter.record);
+  }, [token, isActive, isOffline, services]);
 
   useEffect(() => subscribeToNotificationTaps((path) => router.navigate(path)), []);
 }
