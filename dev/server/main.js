@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import closeWithGrace from 'close-with-grace';
+import { registerShutdownHandlers } from '../../server/core/shutdown.js';
 import { connectToServer, HttpError } from './client/index.js';
 import { prepareDevDatabase } from './databases.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/catalog.js';
@@ -78,9 +78,11 @@ isSeeded = true;
 printSummary();
 
 const bundler = startBundler();
-const { close } = closeWithGrace({ delay: 10_000 }, async ({ err }) => {
-  if (err) console.error(err);
-  bundler.off('exit', close).kill();
-  await server.close();
+const shutDown = registerShutdownHandlers({
+  log: console,
+  close() {
+    bundler.off('exit', shutDown).kill();
+    return server.close();
+  },
 });
-bundler.on('exit', close);
+bundler.on('exit', shutDown);

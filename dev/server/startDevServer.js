@@ -1,6 +1,7 @@
 import { buildServer } from '../../server/buildServer.js';
 import { registerWebApp } from '../../server/http/webApp.js';
 import { applySwitches } from './desk/applySwitches.js';
+import { registerDeskPage } from './desk/pageRoutes.js';
 import { registerDeskRoutes } from './desk/routes.js';
 import { startStandIns } from './standIns/index.js';
 
@@ -25,6 +26,7 @@ export async function startDevServer({
   });
   app.addHook('onRequest', (request, reply) => applySwitches(standIns.state, request, reply));
   app.register(registerDeskRoutes, { prefix: '/dev', standIns });
+  app.register(registerDeskPage, { prefix: '/dev', standIns });
   if (webDirectory) app.register(registerWebApp, { webDirectory });
   configureApp?.(app);
   await app.listen({ port, host });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { formatMoney } from '../../rules/money.js';
 import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
+import { ConflictError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
 import { assertEventOpen } from '../events/eventState.js';
 
@@ -17,6 +19,15 @@ function insertQuote(db, quote) {
       ${quote.refId}, ${quote.tender}, ${JSON.stringify(quote.basket)}, ${JSON.stringify(quote.lines)},
       ${quote.fees}, ${quote.tip}, ${quote.credit}, ${quote.total}, ${quote.currency},
       ${quote.expiresAt})`);
+}
+
+function assertExpectedTotal({ total, currency }, expectedTotal = total) {
+  if (total !== expectedTotal) {
+    throw new ConflictError(
+      'price_changed',
+      `The total is now ${formatMoney(total, currency)}. Nothing was charged.`,
+    );
+  }
 }
 
 /** Fixes a basket and its price. Only a staff product may pass `tender: 'cash'`. */
@@ -44,6 +55,7 @@ export async function createQuote({ db, clock }, { product, input, user, tender 
     currency: event.currency,
     expiresAt: addMilliseconds(now, QUOTE_LIFETIME_MS),
   };
+  assertExpectedTotal(quote, input.expectedTotal);
   if (product.hold) {
     await db.runEventTransaction(event.id, async (tx) => {
       await insertQuote(tx, quote);

@@ -47,3 +47,9 @@ export const chargeSchema = z.discriminatedUnion('status', [
 ]);
 
 export const tenderSchema = z.enum(['card', 'cash']);
+
+export const expectedTotalSchema = z
+  .int()
+  .min(0)
+  .optional()
+  .describe('The total that staff told the guest; a quote for any other is refused');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PARTY_SIZE } from '../../rules/waitlist.js';
 import { createQuote } from '../checkout/quotes.js';
-import { quoteReply, tenderSchema } from '../checkout/schemas.js';
+import { expectedTotalSchema, quoteReply, tenderSchema } from '../checkout/schemas.js';
 import { allowStaff } from '../core/access.js';
 import { overrideBody } from '../core/schemas.js';
 import { loadEvent } from '../events/eventState.js';
@@ -11,6 +11,7 @@ import { findDoorPrice } from './doorPrice.js';
 const doorQuoteBody = overrideBody.extend({
   quantity: z.int().min(1).max(MAX_PARTY_SIZE),
   tender: tenderSchema,
+  expectedTotal: expectedTotalSchema,
 });
 
 function registerDoorSaleRoutes(app, context) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ITEM_QUANTITY } from '../../rules/orders.js';
-import { tenderSchema } from '../checkout/schemas.js';
+import { expectedTotalSchema, tenderSchema } from '../checkout/schemas.js';
 import { amountSchema, createTextSchema, idSchema } from '../core/schemas.js';
 import { eventSummaryReply } from '../events/eventSummary.js';
 import { MAX_CHOICE_COUNT, optionNameSchema } from '../menu/schemas.js';
@@ -25,7 +25,10 @@ export const orderQuoteBody = basketSchema.extend({
   note: createTextSchema(200, 0).optional(),
 });
 
-export const registerQuoteBody = basketSchema.extend({ tender: tenderSchema });
+export const registerQuoteBody = basketSchema.extend({
+  tender: tenderSchema,
+  expectedTotal: expectedTotalSchema,
+});
 
 export const orderReply = z.object({
   id: z.string(),

@@ -124,9 +124,16 @@ export const partyEntryProduct = {
   },
 };
 
-async function admitWithTender(context, { user, entry, tender, override }) {
+async function admitWithTender(context, { user, entry, tender, override, expectedTotal }) {
   const { db, clock } = context;
   const quantity = await countUncoveredPeople(db, entry);
+  // The door is about to take money from a party that has bought its passes meanwhile.
+  if (tender !== 'free' && quantity === 0 && expectedTotal > 0) {
+    throw new ConflictError(
+      'party_changed',
+      'This party now has a pass each, so there is nothing to pay.',
+    );
+  }
   if (tender === 'free' || quantity === 0) {
     // The empty sale keeps a pass that is claimed or refunded meanwhile from becoming a free entry.
     const sale = tender === 'free' ? undefined : { quantity };
@@ -137,7 +144,7 @@ async function admitWithTender(context, { user, entry, tender, override }) {
   assertInLine(entry);
   const quote = await createQuote(context, {
     product: partyEntryProduct,
-    input: { entry, quantity, override },
+    input: { entry, quantity, override, expectedTotal },
     user,
     tender,
   });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PARTY_SIZE } from '../../rules/waitlist.js';
-import { quoteReply } from '../checkout/schemas.js';
+import { expectedTotalSchema, quoteReply } from '../checkout/schemas.js';
 import { createTextSchema, overrideBody } from '../core/schemas.js';
 import { eventSummaryReply } from '../events/eventSummary.js';
 
@@ -9,6 +9,7 @@ export const walkUpBody = joinBody.extend({ guestName: createTextSchema(80) });
 
 export const admitBody = overrideBody.extend({
   tender: z.enum(['cash', 'card', 'free']).default('free'),
+  expectedTotal: expectedTotalSchema,
 });
 
 const baseEntryReply = z.object({

@@ -1,5 +1,6 @@
 import { after, afterEach } from 'node:test';
-import { resetDesk, startTestServer } from './testServer.js';
+import { resetDesk } from '../../dev/server/client/index.js';
+import { startTestServer } from './testServer.js';
 
 export * from '../../dev/server/client/index.js';
 export * from './testServer.js';

@@ -2,16 +2,6 @@ import { connectToServer, listCharges, waitUntil } from '../../dev/server/client
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { startDevServer } from '../../dev/server/startDevServer.js';
 
-const SWITCHES_OFF = {
-  delayMs: 0,
-  offline: false,
-  refuse: false,
-  declinePayments: false,
-  failRefunds: false,
-  failMail: false,
-  failPush: false,
-};
-
 /** Starts the real server on a new database. `options` go to startDevServer. */
 export async function startTestServer(options = {}) {
   const { databaseUrl, drop } = await createTemporaryDatabase();
@@ -29,11 +19,6 @@ export async function startTestServer(options = {}) {
       await drop();
     },
   };
-}
-
-export async function resetDesk(server) {
-  await server.desk.post('/switches', SWITCHES_OFF);
-  await server.desk.post('/clock', { now: null });
 }
 
 /** Waits until the provider has returned at least `amount` of the quote's charge, and returns it. */

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { resetDesk } from '../client/resetDesk.js';
+import { resetDesk } from '../client/index.js';
 import { playBusyNight } from './busyNight.js';
 import {
   BUSY_VENUE,
