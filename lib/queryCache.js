@@ -9,7 +9,7 @@ const WALLET_STORAGE_KEY = 'wallet';
 
 function createQueryClient() {
   function dropStaffDataIfForbidden(error) {
-    if (error.status !== 403) return;
+    if (error.code !== 'forbidden') return;
     const staffQueries = queryClient
       .getQueryCache()
       .findAll({ predicate: (query) => query.meta?.isStaff });

@@ -34,6 +34,13 @@ export function formatMoney(amount, currency) {
   return getFormatter(currency).format(amount / 10 ** getCurrencyDigits(currency));
 }
 
+/** Formats 125049 USD as "$1,250", for charts. */
+export function formatShortMoney(amount, currency) {
+  const minorUnitCount = 10 ** getCurrencyDigits(currency);
+  const wholeAmount = divideHalfUp(amount, minorUnitCount) * minorUnitCount;
+  return formatMoney(wholeAmount, currency).replace(/\.0+$/, '');
+}
+
 /** Formats 125000 USD as "1250.00", for inputs and spreadsheets. */
 export function formatDecimal(amount, currency) {
   const digitCount = getCurrencyDigits(currency);

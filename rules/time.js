@@ -46,6 +46,6 @@ export function formatTimeRange({ startsAt, endsAt }) {
 
 /** Formats 545000 as "9:05". */
 export function formatCountdown(milliseconds) {
-  const secondCount = Math.max(0, Math.ceil(milliseconds / SECOND_MS));
+  const secondCount = Math.max(0, Math.floor(milliseconds / SECOND_MS));
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }

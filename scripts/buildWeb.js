@@ -6,15 +6,17 @@ import { generateSW } from 'workbox-build';
 import { exportApp, readProductionSources } from './exportApp.js';
 
 const OUTPUT_DIRECTORY = 'dist';
-const STAFF_ONLY_SOURCE =
-  /^\/app\/(door|bar|manage|promoter)\/|\/(barcode-detector|react-native-reanimated)\//;
+// The entry, the common bundle with the UI kit, and every screen outside the staff areas.
+const GUEST_SOURCE =
+  /^\/(index\.js$|components\/ui\/index\.js$|app\/(?!(door|bar|manage|promoter)\/))/;
 const COMPRESSIBLE_FILE = /\.(js|css|html|json|ttf|wasm)$/;
 const COMPRESSOR_BY_EXTENSION = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 // Guest screens are stored up front, so the app opens offline. The rest is stored on first use.
 function writeServiceWorker(sourcesByBundle) {
   const isForGuests = ({ url }) =>
-    !sourcesByBundle.get(url)?.some((source) => STAFF_ONLY_SOURCE.test(source));
+    url.includes('metro-runtime') ||
+    (sourcesByBundle.get(url)?.some((source) => GUEST_SOURCE.test(source)) ?? true);
   return generateSW({
     globDirectory: OUTPUT_DIRECTORY,
     globPatterns: [

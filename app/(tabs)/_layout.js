@@ -1,5 +1,6 @@
 import { TabNavigator } from '../../components/shell/TabNavigator';
 import { usePreloadedRoutes } from '../../lib/navigation';
+import { useWallet } from '../../lib/queries/account';
 
 const OFFLINE_ROUTES = /^\.\/(\(tabs\)|pass|booking)\//;
 const TABS = [
@@ -11,5 +12,7 @@ const TABS = [
 
 export default function GuestTabs() {
   usePreloadedRoutes(OFFLINE_ROUTES);
+  // Saves the Wallet for the door even if its tab is never opened while there is a signal.
+  useWallet(null);
   return <TabNavigator tabs={TABS} />;
 }

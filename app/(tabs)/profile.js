@@ -25,7 +25,7 @@ const PRIVACY_LINK = {
   icon: 'shield-checkmark',
   tone: 'green',
   title: 'Privacy',
-  subtitle: 'Your data, devices and deleting your account',
+  subtitle: 'What we keep, your data and your devices',
 };
 const ACCOUNT_LINKS = [
   {
@@ -49,6 +49,13 @@ const ACCOUNT_LINKS = [
     subtitle: 'Every message that we sent you',
   },
   PRIVACY_LINK,
+  {
+    href: '/account/delete',
+    icon: 'trash',
+    tone: 'red',
+    title: 'Delete account',
+    subtitle: 'Removes your personal details for good',
+  },
 ];
 
 function LinkRows({ links }) {

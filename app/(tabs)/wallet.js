@@ -6,12 +6,7 @@ import { BookingCard, PassCard } from '../../components/wallet/WalletCards';
 import { useIsSignedIn } from '../../lib/AppContext';
 import { useOpenSignIn } from '../../lib/navigation';
 import { useWallet } from '../../lib/queries/account';
-
-// What can still be used comes first.
-function getSortRank({ status, event }) {
-  if (event.status === 'ended') return 2;
-  return ['active', 'confirmed', 'seated'].includes(status) ? 0 : 1;
-}
+import { listWalletItems } from '../../lib/wallet';
 
 export default function WalletScreen() {
   const isSignedIn = useIsSignedIn();
@@ -43,12 +38,7 @@ export default function WalletScreen() {
     >
       <QueryList
         query={walletQuery}
-        items={
-          wallet &&
-          [...wallet.bookings, ...wallet.passes].sort(
-            (first, second) => getSortRank(first) - getSortRank(second),
-          )
-        }
+        items={wallet && listWalletItems(wallet)}
         header={
           isSignedIn ? (
             <OwnLineCards />

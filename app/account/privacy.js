@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Card, MenuRow, Row, Screen, Section, Text } from '../../components/ui';
 import { api } from '../../lib/api';
@@ -60,13 +59,6 @@ export default function PrivacyScreen() {
             title="Sign out other devices"
             subtitle="This one stays signed in"
             onPress={signOutOthers.run}
-          />
-          <MenuRow
-            icon="trash"
-            tone="red"
-            title="Delete account"
-            subtitle="Removes your personal details for good"
-            onPress={() => router.push('/account/delete')}
           />
         </View>
       )}

@@ -1,4 +1,4 @@
-import { VenueForm } from '../../components/manage/VenueForm';
+import { VenueForm } from '../../components/staffComponents';
 import { SignInGate } from '../../components/shell/SignInGate';
 import { api } from '../../lib/api';
 import { useOpenNewWorkspace } from '../../lib/navigation';

@@ -4,7 +4,7 @@ import { OrderCard } from '../../components/bar/OrderCard';
 import { ReasonSheet } from '../../components/form';
 import { BarStatusNotices } from '../../components/order/BarStatusNotices';
 import { StationScreen } from '../../components/station/StationScreen';
-import { Button, List, QueryList, Section } from '../../components/ui';
+import { Button, List, QueryList, Section, SegmentedControl, toOptions } from '../../components/ui';
 import { api } from '../../lib/api';
 import { useAction } from '../../lib/hooks/useAction';
 import { useBarStatus, useOrderQueue } from '../../lib/queries/orders';
@@ -12,6 +12,14 @@ import { useIsWideLayout } from '../../lib/theme';
 import { useWorkingEvent } from '../../lib/workspaces';
 
 const COLUMN_TITLES = { placed: 'New', accepted: 'Making', ready: 'Waiting for pickup' };
+
+const VIEW_OPTIONS = toOptions({ all: 'All', making: 'To make', pickup: 'For pickup' });
+
+function filterOrders(orders, view) {
+  return orders?.filter(
+    (order) => view === 'all' || (order.status === 'ready') === (view === 'pickup'),
+  );
+}
 
 function QueueColumns({ orders, renderOrder }) {
   return (
@@ -36,6 +44,7 @@ export default function OrderQueueScreen() {
   const queueQuery = useOrderQueue(eventId);
   const status = useBarStatus(eventId).data;
   const isWideLayout = useIsWideLayout();
+  const [view, setView] = useState('all');
   const [orderToCancel, setOrderToCancel] = useState(null);
   const togglePause = useAction(() => api.bar.setPaused(eventId, !status.ordersPaused));
   const renderOrder = (order) => (
@@ -63,6 +72,15 @@ export default function OrderQueueScreen() {
       ) : (
         <QueryList
           query={queueQuery}
+          items={filterOrders(queueQuery.data, view)}
+          header={
+            <SegmentedControl
+              label="Orders to show"
+              options={VIEW_OPTIONS}
+              value={view}
+              onChange={setView}
+            />
+          }
           renderItem={renderOrder}
           empty={{
             icon: 'wine',

@@ -1,4 +1,4 @@
-import { FloorPlan } from '../../components/station/FloorPlan';
+import { FloorPlan } from '../../components/staffComponents';
 import { StationScreen } from '../../components/station/StationScreen';
 
 export default function BarTablesScreen() {

@@ -1,5 +1,5 @@
 import { DoorScreen } from '../../components/door/DoorScreen';
-import { FloorPlan } from '../../components/station/FloorPlan';
+import { FloorPlan } from '../../components/staffComponents';
 
 export default function DoorTablesScreen() {
   return (

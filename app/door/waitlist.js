@@ -37,7 +37,7 @@ const EMPTY_STATES = {
 export default function DoorWaitlistScreen() {
   const eventId = useWorkingEvent().id;
   const [view, setView] = useState('line');
-  const [entryToCharge, setEntryToCharge] = useState(null);
+  const [chargedEntry, setChargedEntry] = useState(null);
   const [doorPassEntryId, setDoorPassEntryId] = useState(null);
   const [isAddingWalkUp, setIsAddingWalkUp] = useState(false);
   const entriesQuery = useDoorWaitlist(eventId, view);
@@ -49,11 +49,14 @@ export default function DoorWaitlistScreen() {
     api.waitlist.admit(entryId, { tender: 'cash', expectedTotal: 0, override }),
   );
 
+  // The panel follows the list, because the party may buy passes while it is open.
+  const entryToCharge =
+    entriesQuery.data?.find(({ id }) => id === chargedEntry?.id) ?? chargedEntry;
   const footer = entryToCharge ? (
     <PartyTenderPanel
       key={entryToCharge.id}
       entry={entryToCharge}
-      onClose={() => setEntryToCharge(null)}
+      onClose={() => setChargedEntry(null)}
     />
   ) : (
     <ButtonRow>
@@ -90,7 +93,7 @@ export default function DoorWaitlistScreen() {
             onAdmit={() =>
               entry.passCount >= entry.partySize
                 ? admitOnPasses.run(entry.id)
-                : setEntryToCharge(entry)
+                : setChargedEntry(entry)
             }
             onShowDoorPass={() => setDoorPassEntryId(entry.id)}
           />

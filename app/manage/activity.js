@@ -27,9 +27,10 @@ export default function ActivityScreen() {
           <Card>
             <Row
               {...TILE_BY_ACTION[action]}
-              title={subjectName ? `${summary} (${subjectName})` : summary}
+              title={summary}
               subtitle={joinDetails(
                 `By ${actorName ?? 'a deleted account'}`,
+                subjectName && `For ${subjectName}`,
                 eventTitle,
                 formatDateTime(createdAt),
               )}

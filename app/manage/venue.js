@@ -1,4 +1,4 @@
-import { VenueForm } from '../../components/manage/VenueForm';
+import { VenueForm } from '../../components/staffComponents';
 import { VenuePhotos } from '../../components/manage/VenuePhotos';
 import { QueryScreen } from '../../components/ui';
 import { api } from '../../lib/api';

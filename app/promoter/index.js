@@ -15,6 +15,15 @@ function formatTotalOwed(assignments) {
   return [...owedByCurrency].map(([currency, owed]) => formatMoney(owed, currency)).join(' + ');
 }
 
+// The server lists the latest first. Events still to come read better soonest first.
+function sortAssignments(assignments) {
+  const isUpcoming = ({ event }) => event.status === 'published' || event.status === 'draft';
+  return [
+    ...assignments.filter(isUpcoming).reverse(),
+    ...assignments.filter((assignment) => !isUpcoming(assignment)),
+  ];
+}
+
 function DashboardSummary({ assignments }) {
   const soldCount = assignments.reduce((sum, assignment) => sum + assignment.sold, 0);
   return (
@@ -42,6 +51,7 @@ export default function PromoterDashboardScreen() {
     >
       <QueryList
         query={assignmentsQuery}
+        items={assignmentsQuery.data && sortAssignments(assignmentsQuery.data)}
         columnCount={useIsWideLayout() ? 2 : 1}
         header={
           assignmentsQuery.data?.length > 0 && (

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useUnreadCount, useWallet } from '../../lib/queries/account';
+import { isUsable } from '../../lib/wallet';
 import { formatDateWithYear } from '../../rules/time';
 import { Card, FigureRow, IconLine, Text } from '../ui';
 
@@ -9,14 +10,12 @@ function getInitials(name) {
 }
 
 export function ProfileSummary({ user }) {
-  const passes = useWallet().data?.passes;
-  const usablePasses = passes?.filter(
-    (pass) => pass.status === 'active' && pass.event.status === 'published',
-  );
+  const wallet = useWallet().data;
+  const countUsable = (items) => items?.filter(isUsable).length ?? '–';
   const figures = [
-    { label: 'Passes to use', value: usablePasses?.length ?? '–' },
+    { label: 'Passes to use', value: countUsable(wallet?.passes) },
+    { label: 'Tables', value: countUsable(wallet?.bookings) },
     { label: 'Unread', value: useUnreadCount() },
-    { label: 'Roles', value: user.memberships.length },
   ];
   return (
     <>

@@ -9,7 +9,6 @@ export function RegisterTile({ item, currency, quantity, onAdd, onChoose }) {
   return (
     <View className="grow">
       <Card
-        aria-label={`Add ${item.name}`}
         disabled={!item.inStock}
         onPress={() => onAdd(line)}
         className="min-h-28 grow justify-between"

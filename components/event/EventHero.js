@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatGenre, formatWait, joinDetails } from '../../lib/labels';
+import { formatGenre, joinDetails } from '../../lib/labels';
 import { formatTimeRange } from '../../rules/time';
 import { VenuePhoto } from '../shared/VenuePhoto';
 import { BackButton, FigureRow, IconLine, Text } from '../ui';
@@ -10,7 +10,7 @@ function listFigures({ minAge, waitlistEnabled, waitlistLength, waitMinutes, occ
   return [
     waitlistEnabled && { label: 'Parties in line', value: waitlistLength },
     waitlistEnabled &&
-      waitMinutes !== null && { label: 'Wait', value: formatWait(waitMinutes), tone: 'link' },
+      waitMinutes !== null && { label: 'Wait', value: `${waitMinutes} min`, tone: 'link' },
     occupancyPct !== null && { label: 'Full', value: `${occupancyPct}%`, tone: 'amber' },
     { label: 'Entry age', value: `${minAge}+` },
   ].filter(Boolean);

@@ -137,7 +137,7 @@ export function VenueForm({ venue, title, submitLabel, submitValues, onSuccess, 
         name="timezone"
         label="Time zone"
         icon="time-outline"
-        hint="Event times are entered and shown in this zone."
+        hint="Event times are entered and shown in this zone. If you change it, check your events' times."
         autoCapitalize="none"
         autoCorrect={false}
       />

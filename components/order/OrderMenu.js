@@ -23,6 +23,7 @@ import {
   QueryList,
   Row,
   Screen,
+  Section,
   Stepper,
   Text,
 } from '../ui';
@@ -57,9 +58,9 @@ function QuantityControl({ item, quantity, isAfterLastCall, onAdd, onRemove }) {
   );
 }
 
-function MenuItemCard({ item, currency, children }) {
+function MenuItemCard({ item, currency, startsCategory, children }) {
   const details = joinDetails(item.description, item.boothOnly && 'Booths only');
-  return (
+  const card = (
     <Card className="flex-row items-center">
       <View className="flex-1 gap-0.5">
         <Row title={item.name} subtitle={details} />
@@ -70,6 +71,7 @@ function MenuItemCard({ item, currency, children }) {
       {children}
     </Card>
   );
+  return startsCategory ? <Section title={item.category}>{card}</Section> : card;
 }
 
 export function OrderMenu({ checkIn, children }) {
@@ -123,7 +125,13 @@ export function OrderMenu({ checkIn, children }) {
         items={filterByCategory(menuQuery.data, category)}
         header={header}
         renderItem={(item) => (
-          <MenuItemCard item={item} currency={currency}>
+          <MenuItemCard
+            item={item}
+            currency={currency}
+            startsCategory={
+              menuQuery.data.find((first) => first.category === item.category) === item
+            }
+          >
             <QuantityControl
               item={item}
               quantity={countItems(lines, item.id)}

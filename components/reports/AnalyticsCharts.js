@@ -1,13 +1,29 @@
 import { getKindLabel, joinDetails } from '../../lib/labels';
 import { useIsWideLayout } from '../../lib/theme';
-import { formatMoney } from '../../rules/money';
+import { formatMoney, formatShortMoney } from '../../rules/money';
+import { formatCount } from '../../rules/text';
 import { formatDate } from '../../rules/time';
 import { Grid, StatTile } from '../ui';
-import { BarChart, ChartCard, RankedTracks } from './Charts';
+import { BarChart } from './BarChart';
+import { ChartCard, RankedTracks } from './Charts';
 
 function toNightBar(night, value) {
-  const [weekday, ...dayAndMonth] = formatDate(night).split(' ');
-  return { label: weekday, detail: dayAndMonth.join(' '), value };
+  const label = formatDate(night);
+  return { label, axisLabel: label.slice('Mon '.length), value };
+}
+
+function toLossBar({ hour, leftCount, noShowCount, waitMinutes }) {
+  const wait = waitMinutes === null ? '' : `${waitMinutes} min`;
+  return {
+    label: hour,
+    axisLabel: `${hour}\n${wait}`,
+    detail: joinDetails(
+      `${leftCount} left`,
+      formatCount(noShowCount, 'no-show'),
+      wait && `${wait} wait`,
+    ),
+    value: leftCount + noShowCount,
+  };
 }
 
 export function AnalyticsCharts({
@@ -15,6 +31,7 @@ export function AnalyticsCharts({
 }) {
   const isWideLayout = useIsWideLayout();
   const formatAmount = (amount) => formatMoney(amount, currency);
+  const formatShortAmount = (amount) => formatShortMoney(amount, currency);
   const nightsWithOrders = nights.filter((night) => night.orderCount > 0);
   const sumLosses = (fieldName) => lineLosses.reduce((sum, hour) => sum + hour[fieldName], 0);
   return (
@@ -39,7 +56,7 @@ export function AnalyticsCharts({
           <BarChart
             bars={nights.map(({ night, revenue }) => toNightBar(night, revenue))}
             formatValue={formatAmount}
-            showsLatest
+            formatShort={formatShortAmount}
           />
         </ChartCard>
         <ChartCard
@@ -100,7 +117,7 @@ export function AnalyticsCharts({
               toNightBar(night, averageOrderValue),
             )}
             formatValue={formatAmount}
-            showsLatest
+            formatShort={formatShortAmount}
           />
         </ChartCard>
         <ChartCard
@@ -108,14 +125,7 @@ export function AnalyticsCharts({
           caption={`Parties lost, over that hour's average wait. Left: ${sumLosses('leftCount')}. No-shows: ${sumLosses('noShowCount')}.`}
           isEmpty={lineLosses.length === 0}
         >
-          <BarChart
-            tone="red"
-            bars={lineLosses.map(({ hour, leftCount, noShowCount, waitMinutes }) => ({
-              label: hour,
-              value: leftCount + noShowCount,
-              detail: waitMinutes === null ? '–' : `${waitMinutes} min`,
-            }))}
-          />
+          <BarChart tone="red" bars={lineLosses.map(toLossBar)} />
         </ChartCard>
       </Grid>
     </>

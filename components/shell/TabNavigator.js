@@ -17,7 +17,7 @@ function TabBar({ tabs, state, navigation, insets }) {
               <Pressable
                 key={name}
                 role="tab"
-                aria-label={title}
+                aria-label={count > 0 ? `${count} ${title}` : title}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 className="min-h-16 flex-1 items-center justify-center gap-1 active:opacity-70"

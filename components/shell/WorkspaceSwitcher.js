@@ -45,7 +45,7 @@ export function WorkspaceSwitcher({ variant }) {
               icon="moon"
               tone="violet"
               title="Guest"
-              subtitle="Tonight, Wallet and Order"
+              subtitle="Tonight, Wallet, your profile and signing out"
               onPress={() => selectWorkspace(null)}
             />
             <WorkspaceRows memberships={memberships} onSelect={selectWorkspace} />

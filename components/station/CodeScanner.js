@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button, Card, CODE_INPUT_PROPS, Input, Row } from '../ui';
-import { ScannerCamera } from './ScannerCamera';
+import { ScannerCamera } from '../staffComponents';
 import { summarizeResult } from './ScanResult';
 
 // After this a result shrinks to a card, so an old green is never taken for the next guest's.

@@ -7,7 +7,7 @@ import { WorkingEventButton } from './WorkingEvent';
 export function StationScreen({ title, actions, headerContent, ...screenProps }) {
   const header = (
     <NightBackdrop>
-      <Column isWide className="gap-1 px-4 pb-2 pt-1">
+      <Column isWide className="gap-1.5 px-4 py-2">
         <View className="flex-row items-center gap-2">
           <WorkingEventButton title={title} />
           {actions}

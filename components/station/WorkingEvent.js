@@ -8,7 +8,7 @@ import { useWorkingEvent, useWorkspace, WorkingEventContext } from '../../lib/wo
 import { formatTimeRange } from '../../rules/time';
 import { WorkspaceSwitcher } from '../shell/WorkspaceSwitcher';
 import { Badge, EmptyState, Icon, MenuRow, QueryView, Screen, Sheet, Text } from '../ui';
-import { loadAnimations } from '../ui/Entrance';
+import { preloadStationComponents } from '../staffComponents';
 
 function EventChoices({ query, onChoose }) {
   return (
@@ -52,7 +52,7 @@ export function WorkingEventProvider({ children }) {
   const { crashReporter } = useServices();
   useScreenAwake();
   useEffect(() => {
-    loadAnimations().catch(crashReporter.record);
+    preloadStationComponents().catch(crashReporter.record);
   }, [crashReporter]);
 
   // An event that was picked automatically stays picked when a second one goes live.

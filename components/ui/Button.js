@@ -36,7 +36,7 @@ export function Button({
       disabled={Boolean(disabled || isBusy)}
       onPress={() => onPress()}
       style={{ minHeight: isCompact ? targetSize : 56 }}
-      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-1 active:opacity-70 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-full ${isCompact ? 'px-4' : 'px-5'} py-1 active:opacity-70 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}

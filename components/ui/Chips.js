@@ -2,14 +2,15 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { useTargetSize } from './targetSize';
 import { Text } from './Text';
 
-function Choice({ label, role, isSelected, onPress, idleClasses = '', className }) {
+function Choice({ label, role, isSelected, onPress, idleClasses, className }) {
+  const targetSize = useTargetSize();
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={{ minHeight: useTargetSize() }}
-      className={`min-w-12 items-center justify-center rounded-full border active:opacity-70 ${isSelected ? 'border-fill bg-fill' : idleClasses} ${className}`}
+      style={{ minHeight: targetSize, minWidth: targetSize + 8 }}
+      className={`items-center justify-center rounded-full border active:opacity-70 ${isSelected ? 'border-fill bg-fill' : idleClasses} ${className}`}
     >
       <Text variant="label" tone={isSelected ? 'white' : 'muted'} className="text-center">
         {label}

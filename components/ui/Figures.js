@@ -33,7 +33,7 @@ export function StatTile({ icon, tone, value, label }) {
       style={{ backgroundColor: `${colors[tone]}14` }}
     >
       <IconTile name={icon} tone={tone} size={36} />
-      <Text variant={String(value).length > 9 ? 'button' : 'price'} tone={tone} className="mt-1">
+      <Text variant={String(value).length > 10 ? 'button' : 'section'} tone={tone} className="mt-1">
         {value}
       </Text>
       <Text variant="meta" tone="muted">

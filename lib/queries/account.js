@@ -6,8 +6,8 @@ export function useProfile() {
   return useApiQuery(PROFILE_QUERY_KEY, api.account.get, { isPersisted: true });
 }
 
-export function useWallet() {
-  return useApiQuery(WALLET_QUERY_KEY, api.account.getWallet, { poll: 'live' });
+export function useWallet(poll = 'live') {
+  return useApiQuery(WALLET_QUERY_KEY, api.account.getWallet, { poll });
 }
 
 export function useInbox() {

@@ -12,7 +12,7 @@ async function ringUpLager({ server, openPhone }) {
   const scenario = await createScenario(server);
   await addMenuItem(scenario);
   const page = await openPhone(await addStaff(scenario, 'bar'), '/bar/register');
-  await pressButton(page, 'Add Lager');
+  await pressButton(page, /^Lager/);
   return { ...scenario, page };
 }
 

@@ -137,7 +137,7 @@ test("Event detail shows the wait and the room once the door's admissions measur
   for (let partyCount = 0; partyCount < 3; partyCount += 1) await addWalkUp(scenario);
   const page = await openPhone(null, `/event/${scenario.event.id}`);
   await expectText(page, 'Parties in line');
-  await expect(page.getByText(/About \d+ min|\d+%/)).toHaveCount(0);
+  await expect(page.getByText(/\d+ min|\d+%/)).toHaveCount(0);
 
   const doorPage = await openPhone(scenario.manager, '/door/waitlist');
   for (const insideCount of [1, 2]) {
@@ -148,6 +148,6 @@ test("Event detail shows the wait and the room once the door's admissions measur
   }
 
   await page.reload();
-  await expectText(page, 'About 10 min');
+  await expectText(page, '10 min');
   await expectText(page, '20%');
 });

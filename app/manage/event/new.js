@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { EventForm } from '../../../components/manage/EventForm';
+import { EventForm } from '../../../components/staffComponents';
 import { QueryScreen } from '../../../components/ui';
 import { api } from '../../../lib/api';
 import { useVenueSettings } from '../../../lib/queries/venues';

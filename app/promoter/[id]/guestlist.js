@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { GuestlistEditor } from '../../../components/guestlist/GuestlistEditor';
+import { GuestlistEditor } from '../../../components/staffComponents';
 import { QueryScreen } from '../../../components/ui';
 import { joinDetails } from '../../../lib/labels';
 import { useAssignment } from '../../../lib/queries/promoters';

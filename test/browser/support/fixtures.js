@@ -3,7 +3,7 @@ import getPort from 'get-port';
 import { DEV_WEB_DIRECTORY } from '../../../scripts/exportApp.js';
 
 import { startTestServer } from '../../support/testServer.js';
-import { resetDesk } from '../../../dev/server/client/resetDesk.js';
+import { resetDesk } from '../../../dev/server/client/index.js';
 import { writeCameraVideo } from './fakeCamera.js';
 
 const PHONE_OPTIONS = {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EventForm } from '../../../../components/manage/EventForm';
+import { EventForm } from '../../../../components/staffComponents';
 import { QueryScreen } from '../../../../components/ui';
 import { api } from '../../../../lib/api';
 import { goBack } from '../../../../lib/navigation';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { GuestlistEditor } from '../../../../components/guestlist/GuestlistEditor';
+import { GuestlistEditor } from '../../../../components/staffComponents';
 import { useEvent } from '../../../../lib/queries/events';
 
 export default function ManagerGuestlistScreen() {
