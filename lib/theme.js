@@ -41,6 +41,16 @@ export function useTheme() {
   return THEMES[preferredTheme] ?? THEMES[systemScheme] ?? THEMES.dark;
 }
 
+/** A translucent background for `tone`. The light palette's darker hues would look muddy as a wash. */
+export function getTintStyle(tone) {
+  return { backgroundColor: `${THEMES.dark.colors[tone]}1F` };
+}
+
+export function useIsSmallPhone() {
+  const { width, height } = useWindowDimensions();
+  return width < 360 || height < 700;
+}
+
 export function useIsWideLayout() {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 }

@@ -65,7 +65,7 @@ export default function TonightScreen() {
       subtitle="One app for the whole night"
       actions={<AccountButtons />}
       toolbar={
-        <SearchBar label="Search events and venues" {...inputProps}>
+        <SearchBar label="Search events, venues" {...inputProps}>
           <IconButton
             variant="link"
             label="Filters"

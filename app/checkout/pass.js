@@ -33,7 +33,7 @@ export default function PassCheckoutScreen() {
       successMessage="You're in. Show the QR code at the door."
     >
       <Card>
-        <Row title="Quantity" subtitle={`One pass each, up to ${MAX_PASS_QUANTITY}`}>
+        <Row title="Quantity" subtitle={`One each, up to ${MAX_PASS_QUANTITY}`}>
           <Stepper
             label="passes"
             value={quantity}

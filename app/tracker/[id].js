@@ -83,7 +83,7 @@ function OrderProgress({ order }) {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon="receipt-outline"
+
           label="Receipt"
           onPress={() => router.push(`/receipt/${order.paymentId}`)}
         />

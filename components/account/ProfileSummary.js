@@ -13,7 +13,7 @@ export function ProfileSummary({ user }) {
   const wallet = useWallet().data;
   const countUsable = (items) => items?.filter(isUsable).length ?? '–';
   const figures = [
-    { label: 'Passes to use', value: countUsable(wallet?.passes) },
+    { label: 'Passes', value: countUsable(wallet?.passes) },
     { label: 'Tables', value: countUsable(wallet?.bookings) },
     { label: 'Unread', value: useUnreadCount() },
   ];

@@ -25,7 +25,7 @@ export function GuestlistCard({ entry, onShowDoorPass }) {
   );
 
   return (
-    <Card role="group" aria-label={guestName}>
+    <Card className="grow" role="group" aria-label={guestName}>
       <Row
         number={partySize}
         tone={checkedIn ? 'green' : 'accent'}

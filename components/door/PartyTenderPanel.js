@@ -29,7 +29,7 @@ export function PartyTenderPanel({ entry, onClose }) {
   const showToast = useToast();
   const [override, setOverride] = useState(false);
   const unitPrice = useDoorPrice(entry.eventId).data?.price ?? null;
-  const unpaidCount = entry.partySize - entry.passCount;
+  const unpaidCount = Math.max(0, entry.partySize - entry.passCount);
   const total = unitPrice * unpaidCount;
 
   function finishAdmission() {
@@ -58,8 +58,8 @@ export function PartyTenderPanel({ entry, onClose }) {
   return (
     <>
       <Row
-        title={`${entry.name}: ${formatCount(unpaidCount, 'person', 'people')} without a pass`}
-        subtitle={
+        subtitle={`${entry.name}: ${formatCount(unpaidCount, 'person', 'people')} without a pass`}
+        title={
           unitPrice === null
             ? 'This event has no door price'
             : `${formatMoney(total, currency)} to pay`

@@ -12,7 +12,6 @@ const TONE_BY_STATUS = { waiting: 'amber', called: 'green', admitted: 'blue', no
 function CalledBadge({ expiresAt }) {
   return (
     <Badge
-      icon="megaphone"
       tone="green"
       label={`Called ${formatCountdown(Date.parse(expiresAt) - useServerNow())}`}
     />

@@ -59,7 +59,7 @@ export function GuestlistEditor({ eventId, subtitle, mine }) {
   if (task === 'import') return <GuestlistImport eventId={eventId} onClose={closeTask} />;
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Paste or import" onPress={() => setTask('import')} />
+      <Button variant="secondary" label="Import list" onPress={() => setTask('import')} />
       <Button label="Add a name" onPress={() => setTask('add')} />
     </ButtonRow>
   );

@@ -6,7 +6,7 @@ import { AmountRows, Button, Text } from '../ui';
 const PLOT_HEIGHT = 120;
 const LABEL_HEIGHT = 15;
 const LABEL_WIDTH = 46;
-const CHARACTER_WIDTH = 7;
+const CHARACTER_WIDTH = 6.5;
 
 // The next round number whose half is a whole number too.
 function calculateAxisMaximum(values) {
@@ -46,6 +46,7 @@ export function BarChart({
   const ticks = [axisMaximum, axisMaximum / 2, 0];
   const slotWidth = plotWidth / bars.length;
   const labelInterval = Math.ceil(LABEL_WIDTH / slotWidth);
+  const hasLabel = (index) => (bars.length - 1 - index) % labelInterval === 0;
   const hasRoomForValues = bars.every(
     (bar) => formatShort(bar.value).length * CHARACTER_WIDTH <= slotWidth,
   );
@@ -81,7 +82,9 @@ export function BarChart({
           {bars.map(({ label, axisLabel = label, value }, index) => (
             <View key={index} className="flex-1 items-center gap-1">
               <View className="w-full items-center justify-end" style={{ height: PLOT_HEIGHT }}>
-                {hasRoomForValues && <PlotLabel tone="foreground">{formatShort(value)}</PlotLabel>}
+                {(hasRoomForValues || (labelInterval <= 3 && hasLabel(index))) && value > 0 && (
+                  <PlotLabel tone="foreground">{formatShort(value)}</PlotLabel>
+                )}
                 <View
                   className="w-[70%] max-w-16 rounded-t-[4px]"
                   style={{
@@ -90,9 +93,7 @@ export function BarChart({
                   }}
                 />
               </View>
-              {(bars.length - 1 - index) % labelInterval === 0 && (
-                <PlotLabel>{axisLabel}</PlotLabel>
-              )}
+              {hasLabel(index) && <PlotLabel>{axisLabel}</PlotLabel>}
             </View>
           ))}
         </View>

@@ -5,7 +5,7 @@ import { useServices } from '../../lib/AppContext';
 import { fixedColors, radii } from '../../lib/theme';
 import { Mark } from './Mark';
 
-const BACKDROP_COLORS = [fixedColors.accent, '#9D174D', '#5B21B6', '#B45309', '#1E40AF'];
+const BACKDROP_COLORS = [fixedColors.accent, '#9D174D', '#5B21B6', '#B45309', '#9F1239'];
 const SCRIM_COLORS = ['#00000000', '#000000D9'];
 const MARK_STYLE = { position: 'absolute', right: -24, top: 8, opacity: 0.22 };
 

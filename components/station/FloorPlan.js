@@ -82,7 +82,7 @@ export function FloorPlan({ canSeat }) {
         renderItem={(table) => {
           const badge = table.booking ? BOOKING_BADGES[table.booking.status] : FREE_BADGE;
           return (
-            <Card role="group" aria-label={table.label} stripeTone={badge.tone}>
+            <Card className="grow" role="group" aria-label={table.label} stripeTone={badge.tone}>
               <Row
                 icon={table.vipOnly ? 'diamond' : 'people'}
                 tone="violet"

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getKindLabel, joinDetails } from '../../lib/labels';
+import { useIsSmallPhone } from '../../lib/theme';
 import { Badge, ButtonRow, Icon, Text } from '../ui';
 import { Entrance } from '../ui/Entrance';
 
@@ -8,12 +9,13 @@ export function summarizeResult({ isAccepted, name, kind, message }) {
   const kindLabel = kind && getKindLabel(kind);
   return isAccepted
     ? { title: name, subtitle: joinDetails(kindLabel, message) }
-    : { title: message, subtitle: joinDetails(name, kindLabel) };
+    : { title: message, subtitle: joinDetails(kindLabel, name) };
 }
 
 /** Floods its parent green or red. `children` are the buttons for what comes next. */
 export function ScanResult({ result, children }) {
   const { title, subtitle } = summarizeResult(result);
+  const isSmallPhone = useIsSmallPhone();
   return (
     <View
       role="alert"
@@ -29,18 +31,23 @@ export function ScanResult({ result, children }) {
           <Icon
             name={result.isAccepted ? 'checkmark-circle' : 'close-circle'}
             tone="white"
-            size={72}
+            size={isSmallPhone ? 44 : 112}
           />
         </Entrance>
-        <Text variant="hero" tone="white" className="max-w-full text-center">
-          {title}
-        </Text>
-        <Text variant="section" tone="white" className="max-w-full text-center">
-          {subtitle}
-        </Text>
         {result.underDrinkingAge && (
           <Badge icon="warning" tone="amber" label="Under drinking age: no alcohol" />
         )}
+        <Text
+          variant="hero"
+          tone="white"
+          numberOfLines={result.isAccepted ? 2 : undefined}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        <Text variant="section" tone="white" numberOfLines={2} className="text-center">
+          {subtitle}
+        </Text>
       </ScrollView>
       <View className="w-full max-w-[600px] self-center px-4 pb-3">
         <ButtonRow>{children}</ButtonRow>

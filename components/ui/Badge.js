@@ -1,12 +1,13 @@
 import { View } from 'react-native';
-import { Icon, useTintStyle } from './Icon';
+import { getTintStyle } from '../../lib/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Badge({ label, icon, tone }) {
   return (
     // The opaque base keeps the text readable over a photo.
     <View className="overflow-hidden rounded-full bg-card">
-      <View className="flex-row items-center gap-1 px-2.5 py-[5px]" style={useTintStyle(tone)}>
+      <View className="flex-row items-center gap-1 px-2.5 py-[5px]" style={getTintStyle(tone)}>
         {icon && <Icon name={icon} tone={tone} size={12} />}
         <Text variant="tiny" tone={tone}>
           {label}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
-import { GRADIENTS, radii, useTheme } from '../../lib/theme';
+import { getTintStyle, GRADIENTS, radii, useTheme } from '../../lib/theme';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
@@ -26,12 +26,8 @@ export function FigureRow({ figures }) {
 }
 
 export function StatTile({ icon, tone, value, label }) {
-  const { colors } = useTheme();
   return (
-    <View
-      className="grow gap-1 rounded-xl border border-line p-3.5"
-      style={{ backgroundColor: `${colors[tone]}14` }}
-    >
+    <View className="grow gap-1 rounded-xl border border-line p-3.5" style={getTintStyle(tone)}>
       <IconTile name={icon} tone={tone} size={36} />
       <Text variant={String(value).length > 10 ? 'button' : 'section'} tone={tone} className="mt-1">
         {value}

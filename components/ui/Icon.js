@@ -2,7 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
 import glyphMap from '../../assets/ionicons.json';
 import fontAsset from '../../assets/ionicons.ttf';
-import { useTheme } from '../../lib/theme';
+import { getTintStyle, useTheme } from '../../lib/theme';
 
 // Only the icons in use. After using a new one, run `npm run assets`.
 export const Ionicons = createIconSet(glyphMap, 'ionicons', fontAsset);
@@ -17,16 +17,11 @@ export function Icon({ name, size = 20, tone = 'foreground' }) {
   );
 }
 
-/** A translucent background in a colour of the theme. */
-export function useTintStyle(tone) {
-  return { backgroundColor: `${useTheme().colors[tone]}1A` };
-}
-
 export function IconTile({ name, tone = 'accent', size = 42, isRound }) {
   return (
     <View
       className={`items-center justify-center ${isRound ? 'rounded-full' : 'rounded-md'}`}
-      style={[useTintStyle(tone), { width: size, height: size }]}
+      style={[getTintStyle(tone), { width: size, height: size }]}
     >
       <Icon name={name} tone={tone} size={Math.round(size * 0.46)} />
     </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { getErrorMessage } from '../../lib/api/client';
-import { Icon, useTintStyle } from './Icon';
+import { getTintStyle } from '../../lib/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const ICON_BY_TONE = {
@@ -15,7 +16,7 @@ export function Notice({ tone = 'blue', icon = ICON_BY_TONE[tone], children }) {
     <View
       role={tone === 'red' ? 'alert' : undefined}
       className="flex-row items-center gap-2.5 rounded-md p-3"
-      style={useTintStyle(tone)}
+      style={getTintStyle(tone)}
     >
       <Icon name={icon} tone={tone} />
       <Text className="flex-1">{children}</Text>

@@ -1,12 +1,13 @@
-import { Pressable, View } from 'react-native';
-import { Icon, IconTile, useTintStyle } from './Icon';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { getTintStyle } from '../../lib/theme';
+import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 
 function NumberTile({ number, tone }) {
   return (
     <View
       className="min-h-10 min-w-10 items-center justify-center rounded-md px-1"
-      style={useTintStyle(tone)}
+      style={getTintStyle(tone)}
     >
       <Text variant="card">{number}</Text>
     </View>
@@ -15,9 +16,11 @@ function NumberTile({ number, tone }) {
 
 /** An icon or number tile, a title over a subtitle, then `children` at the end. */
 export function Row({ icon, number, tone = 'accent', title, subtitle, children }) {
+  // On a narrow phone the text needs the icon's room more.
+  const showsIcon = useWindowDimensions().width >= 360 || !children;
   return (
     <View className="flex-row items-center gap-3">
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && showsIcon && <IconTile name={icon} tone={tone} />}
       {number !== undefined && <NumberTile number={number} tone={tone} />}
       <View className="flex-1">
         <Text variant="card">{title}</Text>
@@ -37,12 +40,12 @@ export function MenuRow({ onPress, children, ...rowProps }) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-16 justify-center border-b border-line py-2.5 active:opacity-70"
+      className="min-h-16 flex-row items-center gap-3 border-b border-line py-2.5 active:opacity-70"
     >
-      <Row {...rowProps}>
-        {children}
-        <Icon name="chevron-forward" tone="muted" size={18} />
-      </Row>
+      <View className="flex-1">
+        <Row {...rowProps}>{children}</Row>
+      </View>
+      <Icon name="chevron-forward" tone="muted" size={18} />
     </Pressable>
   );
 }

@@ -97,7 +97,7 @@ export function Screen({
         {header ?? <Header hasBack={hasBack} isWide={isWide} {...headerProps} />}
         <ConnectionBanner />
         {toolbar && (
-          <Column isWide={isWide} className="gap-2 px-4 pt-2">
+          <Column isWide={isWide} className="gap-2 px-4 pb-1 pt-2">
             {toolbar}
           </Column>
         )}

@@ -38,7 +38,7 @@ export function Text({ variant = 'body', tone = 'foreground', className = '', ..
   return (
     <NativeText
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.2 : 2}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`web:![overflow-wrap:anywhere] ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
     />
   );

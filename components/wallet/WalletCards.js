@@ -15,18 +15,17 @@ function WalletCard({ href, icon, title, subtitle, badge, event, hasQr }) {
       </Row>
       <View className="rounded-md bg-raised p-3">
         <Row title={event.title} subtitle={`${event.venueName}\n${formatTimeRange(event)}`}>
-          {hasQr ? (
-            <View className="min-h-11 flex-row items-center gap-2 rounded-full bg-fill px-3.5">
-              <Icon name="qr-code" tone="white" size={16} />
-              <Text variant="label" tone="white">
-                Show QR
-              </Text>
-            </View>
-          ) : (
-            <Icon name="chevron-forward" tone="muted" />
-          )}
+          {!hasQr && <Icon name="chevron-forward" tone="muted" />}
         </Row>
       </View>
+      {hasQr && (
+        <View className="min-h-11 flex-row items-center justify-center gap-2 rounded-full bg-fill">
+          <Icon name="qr-code" tone="white" size={16} />
+          <Text variant="card" tone="white">
+            Show QR code
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

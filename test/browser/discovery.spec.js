@@ -71,13 +71,13 @@ test('with location denied, Tonight offers the city picker', async ({ openPhone 
 
 test('search ignores accents', async ({ openPhone }) => {
   const page = await openLisbon(openPhone);
-  await fillFields(page, { 'Search events and venues': 'armazem' });
+  await fillFields(page, { 'Search events, venues': 'armazem' });
   await expectListedEvents(page, ['Armazém']);
 });
 
 test('a search without results shows the empty state', async ({ openPhone }) => {
   const page = await openLisbon(openPhone);
-  await fillFields(page, { 'Search events and venues': 'polka' });
+  await fillFields(page, { 'Search events, venues': 'polka' });
   await expectText(page, 'Nothing listed tonight nearby.');
 });
 

@@ -15,7 +15,7 @@ async function openImport({ server, openPhone }) {
   const promoter = await addAssignedPromoter(await createScenario(server));
   const page = await openPhone(promoter, '/promoter');
   await pressButton(page, 'Guestlist');
-  await pressButton(page, 'Paste or import');
+  await pressButton(page, 'Import list');
   return page;
 }
 

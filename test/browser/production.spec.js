@@ -77,7 +77,7 @@ test('a guest downloads no staff screen', async ({ page, release }) => {
     'Revenue per night',
     'Your links, lists and commission',
     'Close table',
-    'Paste or import',
+    'Import list',
     'Set a last call',
     'Payout account',
     'Allow camera',
