@@ -1,5 +1,5 @@
-import { router, usePathname, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { router, useNavigationContainerRef, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { api } from './api';
 import { useApp, useIsSignedIn, usePreference } from './AppContext';
 import { PROFILE_QUERY_KEY } from './queryCache';
@@ -48,6 +48,14 @@ export function useOpenNewWorkspace() {
   };
 }
 
+export function useIsNavigationReady() {
+  const navigationRef = useNavigationContainerRef();
+  return useSyncExternalStore(
+    (listener) => navigationRef.addListener('ready', listener),
+    () => navigationRef.isReady(),
+  );
+}
+
 /** When the app starts on its home screen, staff land in the area that they were last working. */
 export function useResumeWorkspace() {
   const pathname = usePathname();
@@ -56,7 +64,11 @@ export function useResumeWorkspace() {
   const resumeWorkspace = useEffectEvent(() => {
     if (pathname === '/' && isSignedIn && workspace) router.replace(AREAS[workspace.role].path);
   });
-  useEffect(() => resumeWorkspace(), []);
+  // Android reads the launch URL asynchronously, so `pathname` is "/" until navigation is ready.
+  const isReady = useIsNavigationReady();
+  useEffect(() => {
+    if (isReady) resumeWorkspace();
+  }, [isReady]);
 }
 
 /** Loads screens that must open offline. In a browser each screen is otherwise fetched on first use. */

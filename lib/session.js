@@ -5,12 +5,22 @@ import { PROFILE_QUERY_KEY } from './queryCache';
 const TOKEN_KEY = 'session-token';
 
 export async function loadSession({
-  services: { tokenStorage },
+  services: { tokenStorage, crashReporter },
   preferences,
   queryClient,
   clearQueries,
 }) {
-  const store = createStore({ token: await tokenStorage.get(TOKEN_KEY), hasExpired: false });
+  async function readSavedToken() {
+    try {
+      return await tokenStorage.get(TOKEN_KEY);
+    } catch (error) {
+      // The app must still start, because the saved Wallet needs no session.
+      crashReporter.record(error);
+      return null;
+    }
+  }
+
+  const store = createStore({ token: await readSavedToken(), hasExpired: false });
 
   async function endSession({ hasExpired }) {
     store.setState({ token: null, hasExpired });

@@ -51,7 +51,7 @@ export function DoorSale() {
   const [lastPaymentId, setLastPaymentId] = useState(null);
   const [isShowingPass, setIsShowingPass] = useState(false);
   return (
-    <ScrollView tabIndex={0}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <Column className="gap-4 p-4">
         <QueryView query={priceQuery}>
           {({ price }) =>

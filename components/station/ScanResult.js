@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { getKindLabel, joinDetails } from '../../lib/labels';
 import { useIsSmallPhone } from '../../lib/theme';
 import { Badge, ButtonRow, Icon, Text } from '../ui';
@@ -16,6 +17,10 @@ export function summarizeResult({ isAccepted, name, kind, message }) {
 export function ScanResult({ result, children }) {
   const { title, subtitle } = summarizeResult(result);
   const isSmallPhone = useIsSmallPhone();
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(joinDetails(title, subtitle));
+  }, [title, subtitle]);
   return (
     <View
       role="alert"

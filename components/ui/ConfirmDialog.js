@@ -29,7 +29,10 @@ export function ConfirmDialog({
   });
   return (
     <Overlay label={title} justifyContent="center" onClose={onClose}>
-      <ScrollView className="max-h-[90%] w-[90%] max-w-[400px] grow-0 rounded-2xl border border-strong bg-card">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="max-h-[90%] w-[90%] max-w-[400px] grow-0 rounded-2xl border border-strong bg-card"
+      >
         <View className="gap-4 p-6">
           <View className="items-center gap-3">
             <IconTile name="alert-circle" tone="red" size={60} isRound />

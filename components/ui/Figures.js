@@ -74,6 +74,7 @@ export function ProgressBar({ label, value, maximum, tone = 'accent' }) {
   const percent = maximum > 0 ? Math.round(100 * Math.min(1, Math.max(0, value / maximum))) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}

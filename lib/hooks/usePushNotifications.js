@@ -7,6 +7,7 @@ import {
   requestNotificationPermission,
   subscribeToNotificationTaps,
 } from '../device/notifications';
+import { useIsNavigationReady } from '../navigation';
 
 async function registerDevice({ getPushToken, notifier }) {
   const pushToken = await getPushToken();
@@ -26,7 +27,11 @@ export function usePushNotifications() {
       registerDevice(services).catch(services.crashReporter.record);
   }, [token, isActive, isOffline, services]);
 
-  useEffect(() => subscribeToNotificationTaps((path) => router.navigate(path)), []);
+  const isNavigationReady = useIsNavigationReady();
+  useEffect(() => {
+    if (!isNavigationReady) return undefined;
+    return subscribeToNotificationTaps((path) => router.navigate(path));
+  }, [isNavigationReady]);
 }
 
 /** Returns a function that asks for permission. Call it when the guest has something to wait for. */

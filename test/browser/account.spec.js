@@ -146,3 +146,18 @@ test('a last manager must hand the venue over before deleting their account', as
 
   await expect(getByRole(page, 'button', 'Delete my account')).toBeEnabled();
 });
+
+test('an open sheet does not cover the sign-in screen that a 401 opens', async ({
+  server,
+  openPhone,
+}) => {
+  const { guest, pass } = await addPassHolder(await createScenario(server));
+  const page = await openPhone(guest, `/pass/${pass.id}`);
+  await pressButton(page, 'Send to a friend');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await guest.post('/auth/sign-out');
+
+  await expectText(page, 'You were signed out.');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

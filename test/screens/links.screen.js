@@ -33,3 +33,9 @@ test('a cold start without a link resumes the last staff area', async () => {
 
   expectText('84 / 120 inside');
 });
+
+test('a link takes precedence over the last staff area', async () => {
+  await launchApp(SCHEME_URL, { preferences: DOOR_PREFERENCES });
+
+  expectText(event.description);
+});

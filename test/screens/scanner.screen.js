@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { server } from './standIn/standInServer.js';
 import { advanceTime, expectText, launchApp, pressControl } from './support/app.js';
 import { phone, setAppState, takeCrashReports } from './support/phone.js';
@@ -54,6 +54,14 @@ describe('with camera permission', () => {
     await reportFrame('first-code');
 
     expect(listScannedCodes()).toEqual(['first-code', 'first-code']);
+  });
+
+  test('a result is announced to screen readers', async () => {
+    await reportFrame('first-code');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Maya Okafor · Cover · Admitted'],
+    ]);
   });
 
   test('an offline scan is refused with "No connection"', async () => {

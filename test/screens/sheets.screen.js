@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { advanceTime, expectNoText, expectText, launchApp, pressControl } from './support/app.js';
 
 // While a Modal is open, Android's back button calls its onRequestClose instead of BackHandler.
@@ -42,4 +42,20 @@ test('the back button closes a dialog and keeps the sheet under it', async () =>
 
   expectNoText('Discard your changes?');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Noor Haddad');
+});
+
+test('on iOS, a dialog shares the Modal of the sheet under it', async () => {
+  await typeName();
+  await pressControl('Close');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.select({ ios: 1, android: 2 }));
+});
+
+test('discarding closes the dialog and the sheet', async () => {
+  await typeName();
+  await pressControl('Close');
+
+  await pressControl('Discard');
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });

@@ -14,6 +14,7 @@ export async function startTestServer(options = {}) {
     ...connectToServer(devServer.url),
     databaseUrl,
     db: devServer.standIns.db,
+    smtpUrl: devServer.standIns.smtpUrl,
     async close() {
       await devServer.close();
       await drop();
