@@ -2,12 +2,24 @@ const js = require('@eslint/js');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const PRODUCT_SOURCE = ['index.js', 'app', 'components', 'lib', 'rules', 'server'];
+const PRODUCT_SOURCE = [
+  'index.js',
+  'routes.js',
+  'routes.web.js',
+  'app',
+  'components',
+  'lib',
+  'rules',
+  'server',
+];
 
 // Imports run one way: app → components → lib → rules, and server → rules.
 const FORBIDDEN_IMPORTS = [
   { target: PRODUCT_SOURCE, from: ['dev', 'test', 'bench', 'scripts'] },
-  { target: ['index.js', 'app', 'components', 'lib', 'rules'], from: 'server' },
+  {
+    target: ['index.js', 'routes.js', 'routes.web.js', 'app', 'components', 'lib', 'rules'],
+    from: 'server',
+  },
   { target: ['components', 'lib', 'rules', 'server'], from: 'app' },
   { target: ['lib', 'rules', 'server'], from: 'components' },
   { target: ['rules', 'server'], from: 'lib' },

@@ -1,5 +1,5 @@
 import { registerHandstamp } from './components/shell/registerHandstamp';
-import { routes } from './lib/routes';
+import { routes } from './routes';
 import { createProductionServices } from './lib/services/productionServices';
 
 registerHandstamp({ routes, services: createProductionServices() });

@@ -87,10 +87,11 @@ export function Screen({
   ...headerProps
 }) {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <View
-      className="flex-1 bg-page"
+      className={`flex-1 bg-page ${isFocused ? '' : 'web:invisible'}`}
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

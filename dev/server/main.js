@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
 import { registerShutdownHandlers } from '../../server/core/shutdown.js';
 import { connectToServer, HttpError } from './client/index.js';
 import { prepareDevDatabase } from './databases.js';
@@ -21,9 +20,8 @@ function startBundler() {
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(
     process.execPath,
-    [expoCli, 'start', '--port', appPort, lanHost ? '--lan' : '--localhost'],
+    [expoCli, 'start', '--port', appPort, lanHost ? '--lan' : '--localhost', 'dev'],
     {
-      cwd: fileURLToPath(new URL('..', import.meta.url)),
       stdio: 'inherit',
       env: {
         ...process.env,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/time.js';
+import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import {
   addPassType,
   buildEventTimes,
@@ -9,6 +9,8 @@ import {
   fillFields,
   getByRole,
   pressButton,
+  publishEvent,
+  signUpOnScreen,
   test,
 } from './support/index.js';
 
@@ -85,4 +87,37 @@ test('later events are under Upcoming', async ({ openPhone }) => {
   const page = await openLisbon(openPhone);
   await chooseOption(page, 'Upcoming');
   await expectListedEvents(page, ['Next Week']);
+});
+
+test('Tonight lists its events again after signing up on top of it', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openLisbon(openPhone);
+  await pressButton(page, 'Sign in');
+  await signUpOnScreen(server, page, 'New Guest');
+  await pressButton(page, /Continue as a guest/);
+  await expectListedEvents(page, ['Alfama Late', 'Armazém']);
+});
+
+test('a long list keeps its position after a visit to an event', async ({ server, openPhone }) => {
+  const scenario = await createScenario(server);
+  for (let hourCount = 1; hourCount <= 30; hourCount += 1) {
+    await publishEvent(scenario, {
+      title: `Set ${hourCount}.`,
+      ...(await buildEventTimes(server, hourCount * HOUR_MS)),
+    });
+  }
+  const page = await openPhone(null, `/venue/${scenario.venue.id}`);
+  const eventCard = getByRole(page, 'button', /Set 25\./);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(eventCard).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await eventCard.click();
+  await pressButton(page, 'Back');
+
+  await expect(eventCard).toBeInViewport();
 });

@@ -27,13 +27,9 @@ export async function fillFields(page, valueByLabel) {
   }
 }
 
-/** Tabs that are not selected stay in the page, hidden only from the accessibility tree. */
+/** Covered screens stay in the page, so only visible text counts. */
 export function getText(scope, text) {
-  const page = scope.page?.() ?? scope;
-  return scope
-    .getByText(text)
-    .and(page.locator(':not([aria-hidden="true"] *)'))
-    .filter({ visible: true });
+  return scope.getByText(text).filter({ visible: true });
 }
 
 export function expectText(scope, text) {
