@@ -6,14 +6,12 @@ import { runFeatureHooks } from './core/hooks.js';
 import { startJobWorker, unlockAbandonedJobs } from './core/jobs.js';
 import { createLiveServer } from './core/live.js';
 import { migrateDatabase } from './core/migrate.js';
-import { createPool } from './core/pool.js';
+import { createPool, DEFAULT_POOL_SIZE } from './core/pool.js';
 import { getUserRoom } from './core/rooms.js';
 import { startSweeps } from './core/sweeps.js';
 import { features } from './features.js';
 import { registerApi } from './http/api.js';
 import { createHttpApp } from './http/createHttpApp.js';
-
-const DEFAULT_POOL_SIZE = 12;
 
 async function findSessionRooms(context, token) {
   const userId = await findSessionUserId(context.db, token);
@@ -40,7 +38,7 @@ export async function buildServer({ settings, services }) {
   const { databaseUrl, databasePoolSize = DEFAULT_POOL_SIZE } = settings;
   await migrateDatabase({ databaseUrl, log });
 
-  const pool = createPool({ databaseUrl, log, max: databasePoolSize });
+  const pool = createPool({ databaseUrl, log, max: databasePoolSize, pipeline: true });
   const live = createLiveServer({
     httpServer: app.server,
     databaseUrl,

@@ -34,9 +34,9 @@ export async function confirmCheckout(context, { quoteId, providerRef, user }) {
   const outcome = await resolveOutcome(context, sale, providerRef);
   if (outcome.status !== 'fulfilled') return outcome;
   const goods = await sale.product.describe?.(context.db, {
-    ...sale,
     user,
     now: context.clock.now(),
+    ...sale,
   });
-  return { ...outcome, paymentId: sale.payment.id, ...goods };
+  return { paymentId: sale.payment.id, ...outcome, ...goods };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatMoney } from '../../rules/money.js';
 import { addMilliseconds, MINUTE_MS } from '../../rules/time.js';
+import { batchCalls } from '../core/batchCalls.js';
 import { ConflictError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
 import { assertEventOpen } from '../events/eventState.js';
@@ -11,15 +12,15 @@ export function sumLines(lines) {
   return lines.reduce((sum, line) => sum + line.quantity * line.unitPrice, 0);
 }
 
-function insertQuote(db, quote) {
-  return db.execute(sql`
+const insertQuote = batchCalls((db, quotes) =>
+  db.queryRows(sql`
     insert into quotes (id, product, user_id, venue_id, event_id, ref_id, tender, basket, lines, fees,
       tip, credit, total, currency, expires_at)
-    values (${quote.id}, ${quote.product}, ${quote.userId}, ${quote.venueId}, ${quote.eventId},
-      ${quote.refId}, ${quote.tender}, ${JSON.stringify(quote.basket)}, ${JSON.stringify(quote.lines)},
-      ${quote.fees}, ${quote.tip}, ${quote.credit}, ${quote.total}, ${quote.currency},
-      ${quote.expiresAt})`);
-}
+    select * from json_to_recordset(${JSON.stringify(quotes)}) as quote (
+      id uuid, product text, "userId" uuid, "venueId" uuid, "eventId" uuid, "refId" uuid, tender text,
+      basket jsonb, lines jsonb, fees bigint, tip bigint, credit bigint, total bigint, currency text,
+      "expiresAt" timestamptz)`),
+);
 
 function assertExpectedTotal({ total, currency }, expectedTotal = total) {
   if (total !== expectedTotal) {

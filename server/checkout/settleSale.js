@@ -54,7 +54,6 @@ function fulfilSale(context, sale, charge) {
     if (current.buyerDeletedAt)
       throw new ConflictError('account_deleted', 'The account was deleted.');
     await runFeatureHooks(context, 'onPaymentSucceeded', tx, sale);
-    // Last, because it locks the busy stock row until commit.
     await product.fulfil(tx, sale);
     return { status: 'fulfilled' };
   });

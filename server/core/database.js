@@ -7,10 +7,14 @@ const UNIQUE_VIOLATION = '23505';
 const statementByText = new Map();
 
 function getStatement(text) {
-  if (!statementByText.has(text) && statementByText.size < MAX_PREPARED_STATEMENTS) {
-    statementByText.set(text, { name: `statement_${statementByText.size}` });
-  }
-  return statementByText.get(text) ?? {};
+  if (statementByText.has(text)) return statementByText.get(text);
+  if (statementByText.size === MAX_PREPARED_STATEMENTS)
+    return { config: { text, rowMode: 'array' } };
+  const statement = {
+    config: { name: `statement_${statementByText.size}`, text, rowMode: 'array' },
+  };
+  statementByText.set(text, statement);
+  return statement;
 }
 
 function toCamelCase(columnName) {
@@ -21,9 +25,11 @@ function toCamelCase(columnName) {
 export function createQueryMethods(connection) {
   async function queryRows({ text, values }) {
     const statement = getStatement(text);
-    const result = await connection.query({ name: statement.name, text, values, rowMode: 'array' });
+    const result = await connection.query(statement.config, values);
     statement.keys ??= result.fields.map((field) => toCamelCase(field.name));
-    return result.rows.map((columnValues) => {
+    // Under load V8 allocates this array in the old generation. Unless it is emptied, its rows survive
+    // until a full collection.
+    return result.rows.splice(0).map((columnValues) => {
       const row = {};
       statement.keys.forEach((key, index) => (row[key] = columnValues[index]));
       return row;
@@ -54,21 +60,37 @@ function getEventLockKey(eventId) {
 /**
  * A transaction's callback receives the query methods, `now`, and `sendHint`, which is deferred
  * until commit. The callback may run more than once, so it must not call external services.
+ *
+ * `executeAtCommit(query, translateError?)` sends a write in the same round trip as COMMIT, so its row
+ * locks never wait for this process. The callback cannot read its effect; its error rolls back.
  */
 export function createDatabase({ pool, clock, live, log }) {
   async function attemptTransaction(beginStatement, callback) {
     const client = await pool.connect();
     const commitCallbacks = [];
+    const deferredWrites = [];
+    const { queryRows, queryRow, execute } = createQueryMethods(client);
     let rollbackError;
     try {
       await client.query(beginStatement);
       const result = await callback({
-        ...createQueryMethods(client),
+        queryRows,
+        queryRow,
+        execute,
+        executeAtCommit(query, translateError = (error) => error) {
+          deferredWrites.push(() =>
+            execute(query).catch((error) => Promise.reject(translateError(error))),
+          );
+        },
         now: clock.now(),
         sendHint: (room, topic) => commitCallbacks.push(() => live.sendHint(room, topic)),
         refreshRooms: (userId) => commitCallbacks.push(() => live.refreshRooms(userId)),
       });
-      await client.query('commit');
+      // After a failed write, PostgreSQL treats the pipelined COMMIT as a rollback.
+      await Promise.all([
+        ...deferredWrites.map((sendWrite) => sendWrite()),
+        client.query('commit'),
+      ]);
       commitCallbacks.forEach((commitCallback) => commitCallback());
       return result;
     } catch (error) {
@@ -91,8 +113,10 @@ export function createDatabase({ pool, clock, live, log }) {
     }
   }
 
+  const poolMethods = createQueryMethods(pool);
   return {
-    ...createQueryMethods(pool),
+    ...poolMethods,
+    executeAtCommit: poolMethods.execute,
     sendHint: live.sendHint,
     runTransaction: (callback) => runWithRetry('begin', callback),
     /** Runs beside other work on the event, but never during its cancellation or end. */

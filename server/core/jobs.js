@@ -7,6 +7,15 @@ export const JOB_PRIORITY = { high: 0, normal: 5, low: 10 };
 
 const WORKER_CONCURRENCY = 5;
 const POLL_INTERVAL_MS = 1000;
+// During a rush, jobs are fetched in batches. The queue is short, because an urgent job
+// waits behind it, and it returns unstarted jobs well before their locks count as abandoned.
+const BATCH_OPTIONS = {
+  localQueue: {
+    size: 2 * WORKER_CONCURRENCY,
+    ttl: 2000,
+    refetchDelay: { durationMs: 20, threshold: 2 * WORKER_CONCURRENCY - 1 },
+  },
+};
 const LOG_METHOD_BY_LEVEL = { error: 'warn', warning: 'warn', info: 'debug', debug: 'trace' };
 
 export function createJobLogger(log) {
@@ -19,7 +28,7 @@ export function createJobLogger(log) {
  */
 export async function enqueueJobs(db, name, ids, priority = JOB_PRIORITY.normal) {
   if (ids.length === 0) return;
-  await db.execute(sql`
+  await db.executeAtCommit(sql`
     select count(graphile_worker.add_job(
       ${name}::text, json_build_object('id', id),
       job_key => ${name}::text || ':' || id, priority => ${priority}::integer))
@@ -50,10 +59,18 @@ export async function startJobWorker(context, jobs) {
     parsedCronItems: [],
     concurrency: WORKER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
+    preset: { worker: BATCH_OPTIONS },
     noHandleSignals: true,
     logger: createJobLogger(log),
   });
+  let isStopping = false;
+  // The worker stops itself if it cannot return its queued jobs for minutes. The unhandled rejection
+  // shuts the process down, instead of leaving it to serve without sending refunds or mail.
+  worker.promise.then(() => {
+    if (!isStopping) throw new Error('The job worker stopped unexpectedly');
+  });
   return async function stopJobWorker() {
+    isStopping = true;
     await worker.stop();
     await pool.end();
   };

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_ALPHABET, TYPED_CODE_LENGTH } from '../../rules/codes.js';
 
 const SIGNATURE_LENGTH = 22;
@@ -21,7 +21,7 @@ export function generateLinkCode() {
 }
 
 export function hashSecret(secret) {
-  return createHash('sha256').update(secret).digest();
+  return hash('sha256', secret, 'buffer');
 }
 
 function calculateSignature(purpose, { id, qrSecret }) {

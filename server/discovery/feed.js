@@ -1,4 +1,4 @@
-import { calculateGuestPrice } from '../../rules/pricing.js';
+import { calculateGuestPrice, PRICE_STEP } from '../../rules/pricing.js';
 import { addMilliseconds, HOUR_MS } from '../../rules/time.js';
 import { buildNameMatch } from '../core/nameSearch.js';
 import { buildPage } from '../core/pagination.js';
@@ -20,8 +20,8 @@ function buildDistanceKm({ lat, lng }) {
     * sqrt((e.lat - ${lat}) ^ 2 + (${longitudeDifference} * ${longitudeScale}) ^ 2)`;
 }
 
-function buildConditions(filters, now) {
-  const { when, city, venueId, genre, hasWaitlist, q, lat, radiusKm, cursor } = filters;
+function buildConditions(filters, { cursor, now }) {
+  const { when, city, venueId, genre, hasWaitlist, maxPrice, q, lat, radiusKm } = filters;
   const conditions = [sql`e.status = 'published' and e.ends_at > ${now}`];
   if (when === 'tonight') {
     // The bound on starts_at is implied, and lets the index scan stop early.
@@ -35,6 +35,12 @@ function buildConditions(filters, now) {
   if (genre) conditions.push(sql`e.genres && ${genre.split(/\s*,\s*/)}`);
   if (hasWaitlist) conditions.push(sql`e.waitlist_enabled`);
   if (q) conditions.push(buildNameMatch('e.search_name', q));
+  if (maxPrice !== undefined) {
+    // Only narrows the candidates: no price is a whole rounding step below its base price.
+    conditions.push(sql`
+      (select min(base_price) from pass_types where event_id = e.id and sold < stock)
+        < ${maxPrice + PRICE_STEP}::bigint`);
+  }
   if (radiusKm) {
     const radiusDegrees = radiusKm / KILOMETRES_PER_DEGREE;
     conditions.push(sql`e.lat between ${lat - radiusDegrees} and ${lat + radiusDegrees}`);
@@ -44,23 +50,29 @@ function buildConditions(filters, now) {
   return join(conditions, ' and ');
 }
 
-function queryFeedRows(db, filters, now) {
-  return db.queryRows(sql`
-    select e.id, e.venue_id, e.title, e.starts_local, e.ends_local, e.waitlist_enabled, e.distance_km,
-      e.starts_at <= ${now} as is_running, to_json(e.genres) as genres,
-      v.name as venue_name, v.city, v.currency, v.capacity, v.fee_pct, v.fee_fixed,
-      v.photo_urls[1] as photo_url, line.*,
-      (select inside from door_counts where event_id = e.id) as inside,
-      (select json_agg(t) from (
-        select base_price as "basePrice", dynamic, sold, stock, max_price as "maxPrice"
-        from pass_types where event_id = e.id) t) as pass_types
-    from (
-      select e.*, ${buildDistanceKm(filters)} as distance_km from events e
-      where ${buildConditions(filters, now)}
-      order by e.starts_at, e.id limit ${raw(BATCH_SIZE)}
-    ) e join venues v on v.id = e.venue_id,
-    lateral (${buildLineStatsQuery(sql`e.id`, now)}) line
-    order by e.starts_at, e.id`);
+// One JSON value, because pg's cost per column and row exceeds that of parsing it.
+async function queryFeedRows(db, filters, { cursor, now }) {
+  const { rows } = await db.queryRow(sql`
+    select coalesce(json_agg(card), '[]') as rows from (
+      select e.id, e.title, e.genres, e.starts_local as "startsAt", e.ends_local as "endsAt",
+        e.starts_at <= ${now} as "isRunning", e.distance_km as "distanceKm",
+        v.id as "venueId", v.name as "venueName", v.city, v.currency, v.capacity,
+        v.fee_pct as "feePct", v.fee_fixed as "feeFixed", v.photo_urls[1] as "photoUrl",
+        e.waitlist_enabled as "waitlistEnabled", line.waitlist_length as "waitlistLength",
+        line.admit_interval_seconds as "admitIntervalSeconds",
+        (select inside from door_counts where event_id = e.id),
+        array(
+          select array[base_price, dynamic::integer, sold, stock, max_price]
+          from pass_types where event_id = e.id) as "passTypeTuples"
+      from (
+        select e.id, e.venue_id, e.title, e.starts_at, e.starts_local, e.ends_local, e.waitlist_enabled,
+          e.genres, ${buildDistanceKm(filters)} as distance_km
+        from events e where ${buildConditions(filters, { cursor, now })}
+        order by e.starts_at, e.id limit ${raw(BATCH_SIZE)}
+      ) e join venues v on v.id = e.venue_id,
+      lateral (${buildLineStatsQuery(sql`e.id`, now)}) line
+      order by e.starts_at, e.id) card`);
+  return rows;
 }
 
 /** Null until somebody is inside, so that an unmeasured room shows nothing. */
@@ -68,16 +80,20 @@ export function calculateOccupancyPct({ inside, capacity }) {
   return inside === 0 ? null : Math.max(1, Math.min(100, Math.floor((100 * inside) / capacity)));
 }
 
+function toPassType([basePrice, dynamic, sold, stock, maxPrice]) {
+  return { basePrice, dynamic: Boolean(dynamic), sold, stock, maxPrice };
+}
+
 function toFeedItem(row) {
-  const passTypes = row.passTypes ?? [];
+  const passTypes = row.passTypeTuples?.map(toPassType) ?? [];
   const prices = passTypes
     .filter((passType) => passType.sold < passType.stock)
     .map((passType) => calculateGuestPrice(passType, row));
   return {
     id: row.id,
     title: row.title,
-    startsAt: row.startsLocal,
-    endsAt: row.endsLocal,
+    startsAt: row.startsAt,
+    endsAt: row.endsAt,
     isRunning: row.isRunning,
     genres: row.genres,
     venueId: row.venueId,
@@ -108,7 +124,7 @@ export async function listFeed({ db, clock }, filters) {
   let { cursor } = filters;
   // Prices are calculated in JavaScript, so a price ceiling may need several batches to fill a page.
   do {
-    const batch = (await queryFeedRows(db, { ...filters, cursor }, now)).map(toFeedItem);
+    const batch = (await queryFeedRows(db, filters, { cursor, now })).map(toFeedItem);
     items.push(...batch.filter(isAffordable));
     cursor = batch.length === BATCH_SIZE ? getSortKey(batch.at(-1)) : null;
   } while (cursor && items.length < BATCH_SIZE);

@@ -12,20 +12,35 @@ import { toLocalIso } from '../core/zonedTime.js';
 const DOORS_OPEN_LEAD_MS = 2 * HOUR_MS;
 
 // An event with its venue's settings and head count. Hot paths join these into their own query.
-export const eventColumns = sql`
-  e.id, e.venue_id, e.title, e.status, e.starts_at, e.ends_at, e.starts_local, e.ends_local, e.night,
-  e.tonight_from, e.waitlist_enabled, e.last_call_at, e.orders_paused, e.door_price,
-  v.name as venue_name, v.address_text, v.timezone, v.currency, v.capacity, v.min_age,
-  v.drinking_age, v.fee_pct, v.fee_fixed, v.tax_pct, v.payout_account_id, door.inside`;
+// It is one JSON value because pg's cost per column exceeds that of parsing it.
+export const eventJson = sql`(
+  select to_json(event) from (
+    select e.id, e.venue_id as "venueId", e.title, e.status, e.starts_at as "startsAt",
+      e.ends_at as "endsAt", e.starts_local as "startsLocal", e.ends_local as "endsLocal", e.night,
+      e.tonight_from as "tonightFrom", e.waitlist_enabled as "waitlistEnabled",
+      e.last_call_at as "lastCallAt", e.orders_paused as "ordersPaused", e.door_price as "doorPrice",
+      v.name as "venueName", v.address_text as "addressText", v.timezone, v.currency, v.capacity,
+      v.min_age as "minAge", v.drinking_age as "drinkingAge", v.fee_pct as "feePct",
+      v.fee_fixed as "feeFixed", v.tax_pct as "taxPct", v.payout_account_id as "payoutAccountId",
+      door.inside) event)`;
 export const eventTables = sql`
   events e join venues v on v.id = e.venue_id join door_counts door on door.event_id = e.id`;
 
-export async function loadEvent(db, eventId) {
-  const event = await db.queryRow(
-    sql`select ${eventColumns} from ${eventTables} where e.id = ${eventId}`,
-  );
-  if (!event) throw new NotFoundError("We couldn't find that event.");
+/** Turns the times of an `eventJson` value into Dates, in place. */
+export function parseEventJson(event) {
+  event.startsAt = new Date(event.startsAt);
+  event.endsAt = new Date(event.endsAt);
+  event.tonightFrom = new Date(event.tonightFrom);
+  event.lastCallAt &&= new Date(event.lastCallAt);
   return event;
+}
+
+export async function loadEvent(db, eventId) {
+  const row = await db.queryRow(
+    sql`select ${eventJson} as event from ${eventTables} where e.id = ${eventId}`,
+  );
+  if (!row) throw new NotFoundError("We couldn't find that event.");
+  return parseEventJson(row.event);
 }
 
 /** A published event is ended from its end time on, even before the sweep records that. */

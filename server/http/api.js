@@ -13,6 +13,14 @@ import { configureJsonBodies } from './jsonBodies.js';
 const ACCOUNT_REQUEST_LIMIT = 2000;
 const ADDRESS_REQUEST_LIMIT = 10_000;
 
+// Constant, because helmet's plugin rebuilds its policy on every request. Only pages need that policy.
+const REPLY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 function replyWithNoContent(handler) {
   return async (request, reply) => {
     await handler(request);
@@ -53,7 +61,7 @@ export async function registerApi(api, { context }) {
   api.addHook('onRequest', async (request, reply) => {
     // The app's countdowns follow this header, never the phone's clock.
     reply.header('server-time', context.clock.now().getTime());
-    reply.header('cache-control', 'no-store');
+    reply.headers(REPLY_HEADERS);
     await authorizeRequest(context.db, request);
   });
 

@@ -1,3 +1,4 @@
+import { createBatchedQuery } from '../core/batchedQuery.js';
 import { ForbiddenError, NotFoundError, UnauthorizedError } from '../core/errors.js';
 import { idSchema } from '../core/schemas.js';
 import { hashSecret } from '../core/secrets.js';
@@ -5,24 +6,38 @@ import { raw, sql } from '../core/sql.js';
 
 const userColumns = sql`u.id, u.email, u.name, u.dob`;
 
-function buildSessionQuery(sessionHash) {
-  return sql`
+const findSessionUser = createBatchedQuery(
+  { sessionHash: 'bytea' },
+  ({ sessionHash }) => sql`
     select ${userColumns} from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${sessionHash}`;
-}
+    where s.token_hash = ${sessionHash}`,
+);
 
 // Reads the session, the resource's venue and the caller's roles there in one round trip.
-function buildResourceQuery(sessionHash, { table, allowsOwner }, resourceId) {
+function createResourceQuery({ table, allowsOwner }) {
   const venueId = raw(table === 'venues' ? 'resource.id' : 'resource.venue_id');
-  return sql`
+  return createBatchedQuery(
+    { sessionHash: 'bytea', resourceId: 'uuid' },
+    ({ sessionHash, resourceId }) => sql`
     select ${userColumns}, ${venueId} as venue_id,
       ${raw(allowsOwner ? 'resource.user_id is not distinct from u.id' : 'false')} as is_owner,
-      array(
+      to_json(array(
         select role from memberships m where m.user_id = u.id and m.venue_id = ${venueId} and m.active
-      ) as roles
+      )) as roles
     from sessions s join users u on u.id = s.user_id
-    left join ${raw(table)} resource on resource.id = ${idSchema.safeParse(resourceId).data ?? null}
-    where s.token_hash = ${sessionHash}`;
+    left join ${raw(table)} resource on resource.id = ${resourceId}
+    where s.token_hash = ${sessionHash}`,
+  );
+}
+
+const resourceQueryByKey = new Map();
+
+function findUser(db, { access, sessionHash, params }) {
+  if (access.type !== 'resource') return findSessionUser(db, { sessionHash });
+  const key = `${access.table} ${access.allowsOwner}`;
+  if (!resourceQueryByKey.has(key)) resourceQueryByKey.set(key, createResourceQuery(access));
+  const resourceId = idSchema.safeParse(params.id).data;
+  return resourceQueryByKey.get(key)(db, { sessionHash, resourceId });
 }
 
 /**
@@ -37,11 +52,7 @@ export async function authorizeRequest(db, request) {
   if (!token) throw new UnauthorizedError();
 
   const sessionHash = hashSecret(token);
-  const user = await db.queryRow(
-    access.type === 'resource'
-      ? buildResourceQuery(sessionHash, access, request.params.id)
-      : buildSessionQuery(sessionHash),
-  );
+  const user = await findUser(db, { access, sessionHash, params: request.params });
   if (!user) throw new UnauthorizedError();
   user.sessionHash = sessionHash;
   request.user = user;

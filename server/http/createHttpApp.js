@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { NotFoundError } from '../core/errors.js';
 import { handleError } from './errorHandler.js';
 
@@ -16,6 +16,12 @@ function serializeError({ name, message, code, stack }) {
 // URLs can hold link tokens and searched names, so only the route's pattern is logged.
 function serializeRequest(request) {
   return { method: request.method, route: request.routeOptions?.url };
+}
+
+// Parsing drops every field that the reply schema does not name.
+function compileSerializer({ schema }) {
+  const compiledSchema = z.compile(schema);
+  return (data) => JSON.stringify(compiledSchema.parse(data));
 }
 
 // Closing the server closes only idle connections. One with a request in flight would otherwise be
@@ -48,29 +54,10 @@ export async function createHttpApp(settings) {
   });
   closeConnectionsOnShutdown(app);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new NotFoundError();
-  });
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // The browser's QR decoder is WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   await app.register(cors, {
     origin: settings.appOrigins ?? [settings.publicUrl],

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { NotFoundError } from '../core/errors.js';
 
@@ -11,6 +12,25 @@ const FILE_EXTENSION = /\.\w+$/;
 
 /** Serves the web export. Any path that is not a file is a screen, and gets index.html. */
 export async function registerWebApp(app, { webDirectory }) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // The browser's QR decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
   await app.register(fastifyStatic, { root: webDirectory, serve: false, preCompressed: true });
   app.get('/*', (request, reply) => {
     const path = request.params['*'];

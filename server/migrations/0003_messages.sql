@@ -21,3 +21,4 @@ create table messages (
   read_at timestamptz
 );
 create index on messages (user_id, sequence_number desc);
+create index on messages (user_id) where read_at is null;

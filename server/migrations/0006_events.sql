@@ -68,6 +68,15 @@ create table pass_types (
 ) with (fillfactor = 70);
 create index on pass_types (event_id);
 
+-- A shortage raises an error, so that a COMMIT sent in the same round trip rolls back.
+create function take_stock(pass_type_id uuid, quantity integer) returns void language plpgsql as $$
+begin
+  update pass_types set sold = sold + quantity where id = pass_type_id and sold + quantity <= stock;
+  if not found then
+    raise no_data_found using message = format('pass type %s has too little stock', pass_type_id);
+  end if;
+end $$;
+
 -- One row per event. Its row lock serializes that event's admissions.
 create table door_counts (
   event_id uuid primary key references events,

@@ -5,6 +5,8 @@ create table passes (
   event_id uuid not null,
   -- Null for a door pass, which is outside sale stock.
   pass_type_id uuid,
+  -- Copied from the event, so that a holder's current passes are found without reading their past ones.
+  event_ends_at timestamptz not null,
   -- The current holder; null for a door pass that nobody has claimed.
   user_id uuid references users,
   payment_id uuid references payments,
@@ -33,6 +35,7 @@ create table passes (
   -- The secret of an unclaimed link that hands this pass over.
   transfer_code text,
   transfer_expires_at timestamptz,
+  was_claimed boolean not null default false,
   created_at timestamptz not null,
   check (status <> 'used' or scanned_at is not null),
   check (status <> 'active' or scanned_at is null)
@@ -40,7 +43,18 @@ create table passes (
 create unique index passes_comp_code_key on passes (comp_code) where comp_code is not null;
 create index on passes (event_id);
 create index on passes (user_id, event_id);
+create index on passes (user_id, event_ends_at);
+create index on passes (user_id) where was_claimed or origin_id is not null;
 create index on passes (payment_id);
 create index on passes (promoter_id, event_id) where promoter_id is not null;
 create index on passes (origin_id) where origin_id is not null;
 create unique index on passes (transfer_code) where transfer_code is not null;
+
+create function copy_event_end_to_passes() returns trigger language plpgsql as $$
+begin
+  update passes set event_ends_at = new.ends_at where event_id = new.id;
+  return null;
+end $$;
+
+create trigger copy_end_to_passes after update of ends_at on events
+  for each row when (new.ends_at <> old.ends_at) execute function copy_event_end_to_passes();

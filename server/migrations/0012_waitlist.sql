@@ -16,9 +16,10 @@ create table waitlist_entries (
   -- How many of the party are inside, so that the rest may follow.
   admitted_count integer not null default 0
 );
-create unique index waitlist_entries_one_active on waitlist_entries (event_id, user_id)
+create unique index waitlist_entries_one_active on waitlist_entries (user_id, event_id)
   where status in ('waiting', 'called');
-create index on waitlist_entries (event_id, sequence_number) where status in ('waiting', 'called');
-create index on waitlist_entries (event_id, closed_at) where closed_at is not null;
+create index on waitlist_entries (event_id, sequence_number) include (status, called_at)
+  where status in ('waiting', 'called');
+create index on waitlist_entries (event_id, closed_at) include (status) where closed_at is not null;
 create index on waitlist_entries (user_id, event_id, sequence_number desc);
 create index on waitlist_entries (called_at) where status = 'called';

@@ -55,7 +55,8 @@ export async function listCheckIns({ db, clock }, userId) {
   const events = await db.queryRows(sql`
     select e.id, e.orders_paused, e.last_call_at, v.timezone, ${eventSummaryJson} as summary
     from (
-      select event_id, scanned_at as entered_at from passes where user_id = ${userId} and status = 'used'
+      select event_id, scanned_at as entered_at from passes
+      where user_id = ${userId} and event_ends_at > ${now} and status = 'used'
       union all
       select event_id, seated_at from bookings b where status = 'seated' and ${buildMemberCondition(userId)}
     ) entry join events e on e.id = entry.event_id join venues v on v.id = e.venue_id

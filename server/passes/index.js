@@ -34,7 +34,9 @@ export const passesFeature = {
   onEventEnded: refundPassesRefusedAsFull,
   walletFields: { passes: z.array(heldPassReply) },
   async listWalletItems(db, { userId, now, endsAfter }) {
-    return { passes: await listHeldPasses(db, { userId, now }, sql`e.ends_at > ${endsAfter}`) };
+    return {
+      passes: await listHeldPasses(db, { userId, now }, sql`p.event_ends_at > ${endsAfter}`),
+    };
   },
   async listEventHolders(tx, eventId) {
     const holders = await tx.queryRows(sql`

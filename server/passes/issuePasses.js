@@ -13,8 +13,8 @@ export function generatePassSecrets({ compDrinks }) {
 }
 
 /**
- * Inserts `quantity` passes and returns their ids; it does not touch stock. A door pass has no
- * `passTypeId` and is created used, by passing `scannedBy` and its `originId`.
+ * Inserts `quantity` passes at commit and returns their ids; it does not touch stock. A door pass
+ * has no `passTypeId` and is created used, by passing `scannedBy` and its `originId`.
  */
 export async function issuePasses(tx, { event, quantity, firstId = randomUUID(), ...fields }) {
   const {
@@ -35,15 +35,15 @@ export async function issuePasses(tx, { event, quantity, firstId = randomUUID(),
     id: index === 0 ? firstId : randomUUID(),
     ...generatePassSecrets({ compDrinks }),
   }));
-  await tx.execute(sql`
+  await tx.executeAtCommit(sql`
     insert into passes (id, qr_secret, code, comp_code, venue_id, event_id, pass_type_id, user_id,
       payment_id, kind, price_paid, fee, promoter_id, commission_pct, commission, comp_drinks,
-      comps_remaining, status, scanned_by, scanned_at, origin_id, created_at)
+      comps_remaining, status, scanned_by, scanned_at, origin_id, created_at, event_ends_at)
     select secrets.*, ${event.venueId}, ${event.id}, ${passTypeId}, ${userId}, ${paymentId}, ${kind},
       ${unitPrice}, ${unitFee}, ${promoterId}, ${commissionPct},
       ${calculatePercentage(unitPrice, commissionPct)}, ${compDrinks}, ${compDrinks},
       ${scannedBy ? 'used' : 'active'}, ${scannedBy}, ${scannedBy ? tx.now : null},
-      ${fields.originId ?? null}, ${tx.now}
+      ${fields.originId ?? null}, ${tx.now}, (select ends_at from events where id = ${event.id})
     from json_to_recordset(${JSON.stringify(passes)})
       as secrets (id uuid, "qrSecret" text, code text, "compCode" text)`);
   if (userId) tx.sendHint(getUserRoom(userId), 'wallet');

@@ -6,7 +6,7 @@ import { createTextSchema, idSchema } from '../core/schemas.js';
 import { sql } from '../core/sql.js';
 import { assertEntryAge, assertEventOpen } from '../events/eventState.js';
 import { resolvePromoterCode } from '../promoters/promoterCodes.js';
-import { heldPassReply, listHeldPasses } from './heldPasses.js';
+import { heldPassReply, listPurchasedPasses } from './heldPasses.js';
 import { issuePasses } from './issuePasses.js';
 import { refundPasses } from './refundPasses.js';
 import { assertPassesAvailable, loadPassTypeWithEvent, takeStock } from './stock.js';
@@ -58,23 +58,23 @@ export const passProduct = {
   },
 
   async recheck(db, { quote, user, now }) {
-    await loadPurchasablePassType(db, { ...quote.basket, user, now });
+    await loadPurchasablePassType(db, { user, now, ...quote.basket });
   },
 
   async fulfil(tx, { quote, event, payment }) {
     await issuePasses(tx, {
-      ...quote.basket,
       event,
       firstId: quote.refId,
       userId: quote.userId,
       paymentId: payment.id,
+      ...quote.basket,
     });
     await takeStock(tx, quote.basket);
   },
 
   async describe(db, { payment, user, now }) {
     return {
-      passes: await listHeldPasses(db, { userId: user.id, now }, sql`p.payment_id = ${payment.id}`),
+      passes: await listPurchasedPasses(db, { userId: user.id, paymentId: payment.id, now }),
     };
   },
 

@@ -1,20 +1,27 @@
 import { PASS_KINDS } from '../../rules/passKinds.js';
 import { formatCount } from '../../rules/text.js';
+import { createBatchedQuery } from '../core/batchedQuery.js';
 import { ConflictError, NotFoundError } from '../core/errors.js';
 import { sql } from '../core/sql.js';
-import { eventColumns, eventTables, isVenueFull } from '../events/eventState.js';
+import { eventJson, eventTables, isVenueFull, parseEventJson } from '../events/eventState.js';
 
-export async function loadPassTypeWithEvent(db, passTypeId) {
-  const row = await db.queryRow(sql`
-    select ${eventColumns},
+const NO_DATA_FOUND = 'P0002';
+
+const findPassTypeRow = createBatchedQuery(
+  { passTypeId: 'uuid' },
+  ({ passTypeId }) => sql`
+    select ${eventJson} as event,
       json_build_object(
         'id', t.id, 'kind', t.kind, 'basePrice', t.base_price, 'stock', t.stock, 'sold', t.sold,
         'dynamic', t.dynamic, 'maxPrice', t.max_price, 'compDrinks', t.comp_drinks) as pass_type
     from ${eventTables} join pass_types t on t.event_id = e.id
-    where t.id = ${passTypeId}`);
+    where t.id = ${passTypeId}`,
+);
+
+export async function loadPassTypeWithEvent(db, passTypeId) {
+  const row = await findPassTypeRow(db, { passTypeId });
   if (!row) throw new NotFoundError("That pass isn't on sale.");
-  const { passType, ...event } = row;
-  return { passType, event };
+  return { passType: row.passType, event: parseEventJson(row.event) };
 }
 
 function createSoldOutError(kind) {
@@ -38,12 +45,11 @@ export function assertPassesAvailable({ passType, event, quantity }) {
   }
 }
 
-/** Raises `sold` or throws. It locks a busy row, so call it last in the transaction. */
+/** Raises `sold` or fails the transaction. It locks a busy row, so it runs at commit. */
 export async function takeStock(tx, { passTypeId, kind, quantity }) {
-  const updatedRow = await tx.queryRow(sql`
-    update pass_types set sold = sold + ${quantity}
-    where id = ${passTypeId} and sold + ${quantity} <= stock returning id`);
-  if (!updatedRow) throw createSoldOutError(kind);
+  await tx.executeAtCommit(sql`select take_stock(${passTypeId}, ${quantity})`, (error) =>
+    error.code === NO_DATA_FOUND ? createSoldOutError(kind) : error,
+  );
 }
 
 /** Lowers `sold` by one for each occurrence of an id in `passTypeIds`. */

@@ -8,8 +8,8 @@ export async function previewDeletion({ db, clock }, userId) {
   const now = clock.now();
   const counts = await db.queryRow(sql`
     select
-      (select count(*) from passes p join events e on e.id = p.event_id
-        where p.user_id = ${userId} and p.status = 'active' and e.ends_at > ${now}) as unused_pass_count,
+      (select count(*) from passes
+        where user_id = ${userId} and status = 'active' and event_ends_at > ${now}) as unused_pass_count,
       (select count(*) from bookings b join events e on e.id = b.event_id
         where b.user_id = ${userId} and b.status in ('confirmed', 'seated') and e.ends_at > ${now})
         as open_booking_count`);

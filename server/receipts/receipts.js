@@ -1,38 +1,52 @@
 import { listReceiptRows } from '../../rules/receipts.js';
 import { formatDateWithYear, formatTime } from '../../rules/time.js';
 import { sendMail } from '../accounts/delivery.js';
+import { createBatchedQuery } from '../core/batchedQuery.js';
 import { buildPage, PAGE_SIZE } from '../core/pagination.js';
-import { sql } from '../core/sql.js';
+import { raw, sql } from '../core/sql.js';
 import { toLocalIso } from '../core/zonedTime.js';
 
-async function queryReceipts(db, clauses) {
-  const payments = await db.queryRows(sql`
-    select p.*, payer.name as payer_name, payer.email as payer_email,
-      (select name from users where id = p.staff_id) as staff_name, (
-        select coalesce(json_agg(r order by r.created_at), '[]') from (
-          select id, amount, reason, status, created_at from refunds where payment_id = p.id) r
-      ) as refunds
+// One JSON value, because pg's cost per column exceeds that of parsing it.
+function buildReceiptQuery(clauses) {
+  return sql`
+    select p.receipt || jsonb_build_object(
+      'id', p.id, 'receiptNumber', p.receipt_number, 'issuedAt', p.settled_at, 'refType', p.ref_type,
+      'refId', p.ref_id, 'channel', p.channel, 'tender', p.tender, 'amount', p.amount, 'fees', p.fees,
+      'tip', p.tip, 'tax', p.tax, 'credit', p.credit, 'refundedAmount', p.refunded_amount,
+      'currency', p.currency, 'payerName', payer.name, 'payerEmail', payer.email,
+      'staffName', (select name from users where id = p.staff_id),
+      'refunds', (
+        select coalesce(jsonb_agg(r order by r.created_at), '[]') from (
+          select id, amount, reason, status, created_at from refunds where payment_id = p.id) r)
+    ) as receipt
     from payments p left join users payer on payer.id = p.user_id
-    where p.settled_at is not null and ${clauses}`);
-  return payments.map(({ receipt, ...payment }) => ({
-    ...payment,
-    ...receipt,
-    issuedAt: toLocalIso(payment.settledAt, receipt.timezone),
-  }));
+    where p.settled_at is not null and ${clauses}`;
 }
 
+function toReceipt({ receipt }) {
+  return { ...receipt, issuedAt: toLocalIso(new Date(receipt.issuedAt), receipt.timezone) };
+}
+
+const findReceiptRow = createBatchedQuery({ paymentId: 'uuid' }, ({ paymentId }) =>
+  buildReceiptQuery(sql`p.id = ${paymentId}`),
+);
+
 export async function findReceipt(db, paymentId) {
-  const [receipt] = await queryReceipts(db, sql`p.id = ${paymentId}`);
-  return receipt;
+  const row = await findReceiptRow(db, { paymentId });
+  return row && toReceipt(row);
+}
+
+/** SQL over `payments p` for the page after `cursor`: a condition, its order and its limit. */
+export function buildPageClauses([beforeNumber] = [Number.MAX_SAFE_INTEGER]) {
+  return sql`p.receipt_number < ${beforeNumber} order by p.receipt_number desc limit ${raw(PAGE_SIZE + 1)}`;
 }
 
 /** Receipts that match `condition` (SQL over `payments p`), newest first. */
-export async function listReceipts(db, condition, [beforeNumber] = [Number.MAX_SAFE_INTEGER]) {
-  const receipts = await queryReceipts(
-    db,
-    sql`${condition} and p.receipt_number < ${beforeNumber} order by p.receipt_number desc limit ${PAGE_SIZE + 1}`,
+export async function listReceipts(db, condition, cursor) {
+  const rows = await db.queryRows(
+    buildReceiptQuery(sql`${condition} and ${buildPageClauses(cursor)}`),
   );
-  return buildPage(receipts, (receipt) => [receipt.receiptNumber]);
+  return buildPage(rows.map(toReceipt), (receipt) => [receipt.receiptNumber]);
 }
 
 export async function mailReceipt(context, paymentId) {

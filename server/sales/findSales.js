@@ -3,26 +3,56 @@ import { NotFoundError } from '../core/errors.js';
 import { buildUserMatch } from '../core/nameSearch.js';
 import { sql } from '../core/sql.js';
 import { queryOrders } from '../orders/orderRecords.js';
-import { findReceipt, listReceipts } from '../receipts/receipts.js';
+import { buildPageClauses, findReceipt, listReceipts } from '../receipts/receipts.js';
 import { findBooking } from '../tables/bookings.js';
 
-// Each branch of the union uses an index, so the search does not read the venue's whole history.
-function buildSearchCondition(venueId, searchText) {
+// Above this, reading the venue's newest sales fills a page sooner than collecting every match.
+const MAX_INDEXED_PERSON_COUNT = 200;
+
+function buildCodeMatches(venueId, searchText) {
   const code = normalizeCode(searchText);
   const receiptNumber = code.match(/^#?(\d{1,15})$/)?.[1] ?? null;
-  return sql`p.id = any(array(
-    with person as (select id from users u where ${buildUserMatch(searchText)})
+  return sql`
     select id from payments where receipt_number = ${receiptNumber}
-    union all select id from payments where user_id in (select id from person) and settled_at is not null
-    union all select payment_id from passes where user_id in (select id from person)
     union all select unnest(array[payment_id, upgrade_payment_id]) from passes where code = ${code} or comp_code = ${code}
     union all select payment_id from bookings where code = ${code}
-    union all select payment_id from orders where venue_id = ${venueId} and pickup_code = ${code}))`;
+    union all select payment_id from orders where venue_id = ${venueId} and pickup_code = ${code}`;
+}
+
+// One page of each person's payments, and the passes that they hold but may not have paid for.
+function buildPersonMatches(venueId, people, cursor) {
+  const personIds = sql`${people.map((person) => person.id)}::uuid[]`;
+  return sql`
+    select page.id from unnest(${personIds}) as person (id), lateral (
+      select id from payments p
+      where user_id = person.id and venue_id = ${venueId} and settled_at is not null
+        and ${buildPageClauses(cursor)}) page
+    union all
+    select payment_id from passes
+    where user_id = any(${personIds}) and (was_claimed or origin_id is not null)`;
+}
+
+function buildPersonCondition(searchText) {
+  const isMatch = buildUserMatch(searchText);
+  return sql`(select ${isMatch} from users u where id = p.user_id) or (
+    select bool_or((select ${isMatch} from users u where id = passes.user_id))
+    from passes where payment_id = p.id and user_id is distinct from p.user_id)`;
+}
+
+// Both conditions match the same sales, and neither reads the venue's whole history.
+async function buildSearchCondition(db, venueId, { q: searchText, cursor }) {
+  const codeMatches = buildCodeMatches(venueId, searchText);
+  const people = await db.queryRows(sql`
+    select id from users u where ${buildUserMatch(searchText)} limit ${MAX_INDEXED_PERSON_COUNT + 1}`);
+  if (people.length > MAX_INDEXED_PERSON_COUNT) {
+    return sql`(p.id = any(array(${codeMatches})) or ${buildPersonCondition(searchText)})`;
+  }
+  return sql`p.id = any(array(${codeMatches} union all ${buildPersonMatches(venueId, people, cursor)}))`;
 }
 
 /** Searches by the payer's or holder's name or e-mail, a pass, table or pickup code, or a receipt number. */
-export function findSales(db, venueId, { q, cursor }) {
-  const matchesSearch = q ? buildSearchCondition(venueId, q) : sql`true`;
+export async function findSales(db, venueId, { q, cursor }) {
+  const matchesSearch = q ? await buildSearchCondition(db, venueId, { q, cursor }) : sql`true`;
   return listReceipts(db, sql`p.venue_id = ${venueId} and ${matchesSearch}`, cursor);
 }
 

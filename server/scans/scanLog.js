@@ -9,12 +9,18 @@ const REPLAY_WINDOW_MS = 2 * MINUTE_MS;
 const LATEST_SCAN_COUNT = 50;
 
 /** `purpose` is entry or comp. The pass is named by `code` (QR text or typed) or by `passId`. */
-export function createAttempt({ code, passId, ...fields }) {
+export function createAttempt(fields) {
+  const { purpose, eventId, staffId, attemptId, override, now, code, passId } = fields;
   const qr = passId ? null : parseQr(code);
   const typedCode = passId || qr ? null : normalizeCode(code);
   return {
-    ...fields,
-    passId,
+    purpose,
+    eventId,
+    staffId,
+    attemptId,
+    override,
+    now,
+    passId: passId ?? qr?.id,
     qr,
     typedCode,
     scanId: randomUUID(),
@@ -23,7 +29,7 @@ export function createAttempt({ code, passId, ...fields }) {
 }
 
 /** SQL for the first result of this attempt, as JSON, if it is a repeat after a lost reply. */
-export function buildReplayQuery({ staffId, attemptId, eventId, purpose, codeHash, now }) {
+export function buildReplayQuery({ staffId, attemptId, eventId, purpose, codeHash }, now) {
   return sql`
     select json_build_object('scanId', id, 'accepted', accepted, 'code', result_code, 'message', message)
     from scans

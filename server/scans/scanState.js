@@ -1,14 +1,15 @@
+import { createBatchedQuery } from '../core/batchedQuery.js';
 import { ApiError, ConflictError } from '../core/errors.js';
 import { verifyQr } from '../core/secrets.js';
 import { sql } from '../core/sql.js';
-import { eventColumns, eventTables, isOfDrinkingAge } from '../events/eventState.js';
+import { eventJson, eventTables, isOfDrinkingAge, parseEventJson } from '../events/eventState.js';
 import { findBooking } from '../tables/bookings.js';
 import { buildHolderStandingQuery } from '../waitlist/scanRule.js';
 import { buildReplayQuery } from './scanLog.js';
 
-export function buildPassCondition({ passId, qr, typedCode }) {
-  if (typedCode !== null) return sql`(p.code = ${typedCode} or p.comp_code = ${typedCode})`;
-  return sql`p.id = ${passId ?? qr.id}`;
+export function buildPassCondition({ passId, typedCode }) {
+  return sql`p.id = coalesce(${passId},
+    (select id from passes where code = ${typedCode}), (select id from passes where comp_code = ${typedCode}))`;
 }
 
 // Returns pass, comp or table, or null when the code is unknown or its signature is wrong.
@@ -20,15 +21,24 @@ function identifyCode({ qr, typedCode }, { pass, booking }) {
   return typedCode !== null && typedCode === pass.compCode ? 'comp' : 'pass';
 }
 
-/** Reads everything that decides a scan. For a pass that takes one round trip. */
-export async function loadScanState(db, attempt) {
+const ATTEMPT_FIELD_TYPES = {
+  eventId: 'uuid',
+  passId: 'uuid',
+  typedCode: 'text',
+  staffId: 'uuid',
+  attemptId: 'text',
+  purpose: 'text',
+  codeHash: 'bytea',
+};
+
+const findScanRow = createBatchedQuery(ATTEMPT_FIELD_TYPES, (attempt, { now }) => {
   const standingQuery = buildHolderStandingQuery({
     eventId: sql`e.id`,
     holderId: sql`p.user_id`,
-    now: attempt.now,
+    now,
   });
-  const { pass, replay, entryId, partiesAhead, ...event } = await db.queryRow(sql`
-    select ${eventColumns}, standing.*, (${buildReplayQuery(attempt)}) as replay,
+  return sql`
+    select ${eventJson} as event, standing.*, (${buildReplayQuery(attempt, now)}) as replay,
       case when p.id is not null then json_build_object(
         'id', p.id, 'eventId', p.event_id, 'userId', p.user_id, 'kind', p.kind, 'status', p.status,
         'qrSecret', p.qr_secret, 'compCode', p.comp_code, 'compsRemaining', p.comps_remaining,
@@ -37,14 +47,19 @@ export async function loadScanState(db, attempt) {
     left join passes p on ${buildPassCondition(attempt)}
     left join users u on u.id = p.user_id,
     lateral (${standingQuery}) standing
-    where e.id = ${attempt.eventId}`);
+    where e.id = ${attempt.eventId}`;
+});
+
+/** Reads everything that decides a scan. For a pass that takes one round trip. */
+export async function loadScanState(db, attempt) {
+  const { event, pass, replay, entryId, partiesAhead } = await findScanRow(db, attempt);
   const bookingCondition = attempt.qr
     ? sql`b.id = ${attempt.qr.id}`
     : sql`b.code = ${attempt.typedCode}`;
   const booking = pass ? null : await findBooking(db, bookingCondition);
   const codeType = identifyCode(attempt, { pass, booking });
   return {
-    event,
+    event: parseEventJson(event),
     replay,
     standing: { entryId, partiesAhead },
     codeType,

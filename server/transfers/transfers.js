@@ -85,6 +85,7 @@ export async function claimTransfer(context, { user, code }) {
 
     const changes = {
       userId: user.id,
+      wasClaimed: true,
       transferCode: null,
       transferExpiresAt: null,
       ...generatePassSecrets(pass),
