@@ -26,4 +26,5 @@ create table scans (
   created_at timestamptz not null
 );
 create index on scans (staff_id, attempt_id);
-create index on scans (event_id, created_at desc);
+-- Partial, so that the planner cannot choose it for the replay look-up and read every recent scan.
+create index on scans (event_id, created_at desc) where purpose = 'entry';
