@@ -3,17 +3,19 @@ export const MAX_AMOUNT = 100_000_000;
 
 // Percentages carry up to three decimals, so they are scaled to integers before any division.
 const PERCENT_SCALE = 1000;
-const formatterByCurrency = new Map();
+const formatByCurrency = new Map();
 
-function getFormatter(currency) {
-  if (!formatterByCurrency.has(currency)) {
-    formatterByCurrency.set(currency, new Intl.NumberFormat('en', { style: 'currency', currency }));
+function getCurrencyFormat(currency) {
+  if (!formatByCurrency.has(currency)) {
+    const formatter = new Intl.NumberFormat('en', { style: 'currency', currency });
+    const digitCount = formatter.resolvedOptions().maximumFractionDigits;
+    formatByCurrency.set(currency, { formatter, digitCount });
   }
-  return formatterByCurrency.get(currency);
+  return formatByCurrency.get(currency);
 }
 
 export function getCurrencyDigits(currency) {
-  return getFormatter(currency).resolvedOptions().maximumFractionDigits;
+  return getCurrencyFormat(currency).digitCount;
 }
 
 export function divideHalfUp(dividend, divisor) {
@@ -31,7 +33,8 @@ export function calculateIncludedTax(amount, taxPct) {
 
 /** Formats 125000 USD as "$1,250.00". */
 export function formatMoney(amount, currency) {
-  return getFormatter(currency).format(amount / 10 ** getCurrencyDigits(currency));
+  const { formatter, digitCount } = getCurrencyFormat(currency);
+  return formatter.format(amount / 10 ** digitCount);
 }
 
 /** Formats 125049 USD as "$1,250", for charts. */

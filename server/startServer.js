@@ -14,13 +14,16 @@ function readSettingsOrExit() {
   }
 }
 
-/** Runs the production server until SIGTERM or SIGINT. Both adapters are optional. */
-export async function startServer({ billing, push } = {}) {
+/**
+ * Runs the production server until SIGTERM or SIGINT. Both adapters are optional. `paymentOrigins`
+ * lists the hosts that a provider's payment sheet loads from in the web app.
+ */
+export async function startServer({ billing, push, paymentOrigins } = {}) {
   const settings = readSettingsOrExit();
   const mail = createSmtpMail(settings);
   const clock = { now: () => new Date() };
   const { app } = await buildServer({ settings, services: { clock, mail, billing, push } });
-  app.register(registerWebApp, { webDirectory: PRODUCTION_WEB_DIRECTORY });
+  app.register(registerWebApp, { webDirectory: PRODUCTION_WEB_DIRECTORY, paymentOrigins });
   registerShutdownHandlers({
     log: app.log,
     async close() {

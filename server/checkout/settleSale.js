@@ -49,7 +49,8 @@ function fulfilSale(context, sale, charge) {
     if (!current) return null;
     if (charge) assertChargeMatches(charge, quote);
     assertEventOpen(current, tx.now);
-    if (tx.now > payment.expiresAt)
+    // Cash is already in the till, however long the phone that took it was offline.
+    if (quote.tender !== 'cash' && tx.now > payment.expiresAt)
       throw new ConflictError('paid_too_late', 'The payment arrived too late.');
     if (current.buyerDeletedAt)
       throw new ConflictError('account_deleted', 'The account was deleted.');

@@ -1,4 +1,4 @@
-import { addMilliseconds } from '../../rules/time.js';
+import { addMilliseconds, DAY_MS } from '../../rules/time.js';
 import { RateLimitError } from './errors.js';
 import { hashSecret } from './secrets.js';
 import { sql } from './sql.js';
@@ -24,6 +24,16 @@ export async function releaseAttempt({ db }, { key }) {
   await db.execute(sql`
     update attempt_counters set attempt_count = attempt_count - 1
     where key_hash = ${hashSecret(key)} and attempt_count > 0`);
+}
+
+/** Whether an identical `request` with an `attemptId` was committed in the last day. Records this one. */
+export async function isRepeatedAttempt(tx, request) {
+  if (!request.attemptId) return false;
+  const insertedRow = await tx.queryRow(sql`
+    insert into attempt_counters (key_hash, attempt_count, expires_at)
+    values (${hashSecret(JSON.stringify(request))}, 1, ${addMilliseconds(tx.now, DAY_MS)})
+    on conflict do nothing returning attempt_count`);
+  return !insertedRow;
 }
 
 export async function deleteExpiredAttempts({ db, clock }) {

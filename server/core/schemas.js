@@ -57,6 +57,9 @@ export const dateSchema = z.iso
   .date('Enter a valid date.')
   .refine((date) => date >= '1900' && date < '2200', 'Enter a valid date.');
 export const typedCodeSchema = createTextSchema(64).overwrite(normalizeCode);
+export const attemptIdSchema = createTextSchema(100).describe(
+  'Send the same value again only to repeat a request whose reply was lost',
+);
 export const reasonBody = z.object({ reason: createTextSchema(200) });
 export const searchTextSchema = createTextSchema(120, 0).optional();
 export const noContentResponse = { 204: z.undefined().describe('No content') };

@@ -1,9 +1,10 @@
-import { calculateGuestPrice, PRICE_STEP } from '../../rules/pricing.js';
+import { calculateGuestPrice } from '../../rules/pricing.js';
 import { addMilliseconds, HOUR_MS } from '../../rules/time.js';
 import { buildNameMatch } from '../core/nameSearch.js';
 import { buildPage } from '../core/pagination.js';
 import { join, raw, sql } from '../core/sql.js';
 import { buildLineStatsQuery, calculateMeasuredWait } from '../waitlist/lineStats.js';
+import { buildCeilingCondition, isWithinCeiling } from './priceCeiling.js';
 
 const FEED_PAGE_SIZE = 20;
 const BATCH_SIZE = FEED_PAGE_SIZE + 1;
@@ -35,12 +36,7 @@ function buildConditions(filters, { cursor, now }) {
   if (genre) conditions.push(sql`e.genres && ${genre.split(/\s*,\s*/)}`);
   if (hasWaitlist) conditions.push(sql`e.waitlist_enabled`);
   if (q) conditions.push(buildNameMatch('e.search_name', q));
-  if (maxPrice !== undefined) {
-    // Only narrows the candidates: no price is a whole rounding step below its base price.
-    conditions.push(sql`
-      (select min(base_price) from pass_types where event_id = e.id and sold < stock)
-        < ${maxPrice + PRICE_STEP}::bigint`);
-  }
+  if (maxPrice !== undefined) conditions.push(buildCeilingCondition(filters));
   if (radiusKm) {
     const radiusDegrees = radiusKm / KILOMETRES_PER_DEGREE;
     conditions.push(sql`e.lat between ${lat - radiusDegrees} and ${lat + radiusDegrees}`);
@@ -118,14 +114,12 @@ function getSortKey(item) {
 /** Events in start order, which puts running ones first. */
 export async function listFeed({ db, clock }, filters) {
   const now = clock.now();
-  const isAffordable = ({ lowestPrice }) =>
-    filters.maxPrice === undefined || (lowestPrice !== null && lowestPrice <= filters.maxPrice);
   const items = [];
   let { cursor } = filters;
   // Prices are calculated in JavaScript, so a price ceiling may need several batches to fill a page.
   do {
     const batch = (await queryFeedRows(db, filters, { cursor, now })).map(toFeedItem);
-    items.push(...batch.filter(isAffordable));
+    items.push(...batch.filter((item) => isWithinCeiling(item, filters)));
     cursor = batch.length === BATCH_SIZE ? getSortKey(batch.at(-1)) : null;
   } while (cursor && items.length < BATCH_SIZE);
   return buildPage(items, getSortKey, FEED_PAGE_SIZE);

@@ -4,7 +4,7 @@ import { createTextSchema, idSchema, searchTextSchema } from '../core/schemas.js
 import { eventReply } from '../events/schemas.js';
 import { passTypeReply } from '../passTypes/schemas.js';
 import { tableReply } from '../tables/schemas.js';
-import { citySchema, latitudeSchema, longitudeSchema } from '../venues/schemas.js';
+import { citySchema, currencySchema, latitudeSchema, longitudeSchema } from '../venues/schemas.js';
 
 // A blank parameter means no filter. Plain coercion would read it as 0.
 function createFilterSchema(schema, convertText = String) {
@@ -26,6 +26,9 @@ export const feedQuery = z
       .describe('One or more, separated by commas')
       .optional(),
     maxPrice: createFilterSchema(z.int().min(0), Number),
+    maxPriceCurrency: createFilterSchema(currencySchema).describe(
+      "The currency whose minor unit maxPrice is in. By default, each venue's own. Nothing is converted: 2000 USD means 20 of any currency.",
+    ),
     hasWaitlist: createFilterSchema(z.stringbool()),
     q: searchTextSchema,
     lat: createFilterSchema(latitudeSchema, Number),

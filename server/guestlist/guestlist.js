@@ -1,4 +1,5 @@
 import { formatCount } from '../../rules/text.js';
+import { isRepeatedAttempt } from '../core/attempts.js';
 import { ConflictError, ForbiddenError } from '../core/errors.js';
 import { buildNameMatch } from '../core/nameSearch.js';
 import { buildPage, PAGE_SIZE } from '../core/pagination.js';
@@ -18,11 +19,11 @@ function buildScope(user, fullAccessRoles) {
   return sql`g.promoter_id in (select id from memberships where user_id = ${user.id})`;
 }
 
-function buildReadScope(user, mine) {
-  return buildScope(user, mine ? [] : ['manager', 'door']);
+function buildReadScope(user, ownOnly) {
+  return buildScope(user, ownOnly ? [] : ['manager', 'door']);
 }
 
-export async function listEntries(db, { user, eventId, q, status, mine, cursor }) {
+export async function listEntries(db, { user, eventId, q, status, ownOnly, cursor }) {
   const afterCursor = cursor
     ? sql`and (g.search_name, g.id) > (${cursor[0]}, ${cursor[1]})`
     : empty;
@@ -31,7 +32,7 @@ export async function listEntries(db, { user, eventId, q, status, mine, cursor }
       select u.name from memberships m join users u on u.id = m.user_id where m.id = g.promoter_id
     ) as promoter_name
     from guestlist_entries g
-    where g.event_id = ${eventId} and ${buildReadScope(user, mine)} and ${STATUS_CONDITIONS[status]}
+    where g.event_id = ${eventId} and ${buildReadScope(user, ownOnly)} and ${STATUS_CONDITIONS[status]}
       and ${buildNameMatch('g.search_name', q)} ${afterCursor}
     order by g.search_name, g.id limit ${PAGE_SIZE + 1}`);
   return buildPage(entries, (entry) => [entry.searchName, entry.id]);
@@ -78,8 +79,9 @@ async function assertWithinCap(tx, { eventId, membershipId, guestlistCap }) {
 }
 
 /** Adds all of `entries` or none: to the caller's list if they promote the event, else as house names. */
-export function addEntries(db, { user, eventId, entries }) {
+export function addEntries(db, { user, eventId, entries, attemptId }) {
   return db.runTransaction(async (tx) => {
+    if (await isRepeatedAttempt(tx, { attemptId, userId: user.id, eventId, entries })) return [];
     const assignment = await tx.queryRow(sql`
       select a.* from event_promoters a join memberships m on m.id = a.membership_id
       where a.event_id = ${eventId} and m.user_id = ${user.id} and a.active and m.active

@@ -84,8 +84,8 @@ function registerGuestlistRoutes(app, { db }) {
       response: { 200: z.object({ addedCount: z.number() }) },
     },
     async handler({ user, params, body }) {
-      const entries = await addEntries(db, { user, eventId: params.id, ...body });
-      return { addedCount: entries.length };
+      await addEntries(db, { user, eventId: params.id, ...body });
+      return { addedCount: body.entries.length };
     },
   });
 

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { MAX_GUESTLIST_PARTY_SIZE } from '../../rules/guestlist.js';
 import { createCursorSchema } from '../core/pagination.js';
-import { createTextSchema, idSchema, overrideBody, searchTextSchema } from '../core/schemas.js';
+import {
+  attemptIdSchema,
+  createTextSchema,
+  idSchema,
+  overrideBody,
+  searchTextSchema,
+} from '../core/schemas.js';
 
 export const MAX_IMPORT_ROWS = 5000;
 export const MAX_NAME_LENGTH = 80;
@@ -12,7 +18,10 @@ export const entryBody = z.object({
   guestName: createTextSchema(MAX_NAME_LENGTH).overwrite((name) => name.replace(/\s+/g, ' ')),
   partySize: headCountSchema,
 });
-export const importBody = z.object({ entries: z.array(entryBody).min(1).max(MAX_IMPORT_ROWS) });
+export const importBody = z.object({
+  entries: z.array(entryBody).min(1).max(MAX_IMPORT_ROWS),
+  attemptId: attemptIdSchema.optional(),
+});
 export const previewBody = z.object({
   text: z.string().default(''),
   fileBase64: z.string().optional(),
@@ -21,7 +30,7 @@ export const previewBody = z.object({
 export const listQuery = z.object({
   q: searchTextSchema,
   status: z.enum(['all', 'expected', 'arrived']).default('all'),
-  mine: z.stringbool().default(false).describe("Only the caller's own list as a promoter"),
+  ownOnly: z.stringbool().default(false).describe("Only the caller's own list as a promoter"),
   cursor: createCursorSchema(createTextSchema(1000, 0), idSchema),
 });
 

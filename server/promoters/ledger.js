@@ -1,5 +1,6 @@
 import { formatMoney } from '../../rules/money.js';
 import { logActivity } from '../activity/logActivity.js';
+import { isRepeatedAttempt } from '../core/attempts.js';
 import { ForbiddenError, ValidationError } from '../core/errors.js';
 import { buildPage, PAGE_SIZE } from '../core/pagination.js';
 import { empty, sql } from '../core/sql.js';
@@ -76,8 +77,9 @@ export async function listLedgerEntries(db, { cursor, ...access }) {
   return buildPage(entries, (entry) => [new Date(entry.createdAt), entry.id]);
 }
 
-export function recordPayout(db, { user, assignmentId, amount }) {
+export function recordPayout(db, { user, assignmentId, amount, attemptId }) {
   return db.runTransaction(async (tx) => {
+    if (await isRepeatedAttempt(tx, { attemptId, assignmentId, amount })) return;
     await tx.execute(sql`select from event_promoters where id = ${assignmentId} for no key update`);
     const { owed, event, userId } = await loadAssignment(tx, { user, assignmentId });
     if (amount > owed) {

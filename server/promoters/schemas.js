@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { amountSchema, idSchema } from '../core/schemas.js';
+import { amountSchema, attemptIdSchema, idSchema } from '../core/schemas.js';
 import { eventSummaryReply } from '../events/eventSummary.js';
 
 export const assignmentBody = z.object({
   membershipId: idSchema,
   guestlistCap: z.int().min(0).max(100_000).nullish(),
 });
-export const payoutBody = z.object({ amount: amountSchema.min(1, 'Enter an amount above zero.') });
+export const payoutBody = z.object({
+  amount: amountSchema.min(1, 'Enter an amount above zero.'),
+  attemptId: attemptIdSchema.optional(),
+});
 
 export const assignmentReply = z.object({
   id: z.string(),

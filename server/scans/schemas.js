@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createTextSchema, overrideBody } from '../core/schemas.js';
+import { attemptIdSchema, createTextSchema, overrideBody } from '../core/schemas.js';
 
 export const admitPassBody = overrideBody.extend({
-  attemptId: createTextSchema(100),
+  attemptId: attemptIdSchema,
 });
 
 // A camera can read any QR, so whatever it holds must give a red result, not a validation error.

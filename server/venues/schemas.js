@@ -2,7 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { amountSchema, createPercentSchema, createTextSchema } from '../core/schemas.js';
 
-const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+export const CURRENCY_CODES = Intl.supportedValuesOf('currency');
 const ageLimitSchema = z.literal([18, 21]);
 
 // ICU also accepts abbreviations, and reads BST as Bangladesh and EST as having no summer time.
@@ -21,6 +21,9 @@ function createDegreesSchema(limit) {
 
 export const latitudeSchema = createDegreesSchema(90);
 export const longitudeSchema = createDegreesSchema(180);
+export const currencySchema = createTextSchema(3)
+  .toUpperCase()
+  .refine((code) => CURRENCY_CODES.includes(code), 'Enter a currency code such as USD.');
 export const citySchema = createTextSchema(80).overwrite((city) => city.replace(/\s+/g, ' '));
 
 export const genresSchema = z
@@ -35,9 +38,7 @@ export const venueBody = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
   timezone: createTextSchema(64).refine(isTimeZoneName, 'Enter a time zone such as Europe/Zurich.'),
-  currency: createTextSchema(3)
-    .toUpperCase()
-    .refine((code) => CURRENCY_CODES.has(code), 'Enter a currency code such as USD.'),
+  currency: currencySchema,
   capacity: z.int().min(1).max(1_000_000),
   genres: genresSchema,
   minAge: ageLimitSchema.optional(),

@@ -151,6 +151,21 @@ test('the price ceiling includes fees', async () => {
   assert.deepEqual(await listTitles(scenario, { maxPrice: 2150 }), ['Test Night']);
 });
 
+for (const [currency, basePrice] of [
+  ['USD', 200_000],
+  ['JPY', 2000],
+  ['KWD', 2_000_000],
+]) {
+  test(`a ceiling of 2,000 is compared with 2,000 ${currency} in whole units`, async () => {
+    const scenario = await createCity({ currency });
+    await addPassType(scenario, { basePrice });
+    const listTitlesUpTo = (maxPrice) =>
+      listTitles(scenario, { maxPrice, maxPriceCurrency: 'usd' });
+    assert.deepEqual(await listTitlesUpTo(199_999), []);
+    assert.deepEqual(await listTitlesUpTo(200_000), ['Test Night']);
+  });
+}
+
 test('lowestPrice leaves out sold-out passes', async () => {
   const scenario = await createCity();
   await signUpPassHolder(scenario, await addPassType(scenario, { basePrice: 500, stock: 1 }));

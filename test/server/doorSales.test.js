@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR_MS } from '../../rules/time.js';
 import {
   addMenuItem,
   addPassType,
+  advanceClock,
   createScenario,
   listCharges,
   payQuote,
@@ -48,6 +50,14 @@ for (const [tender, expectedCharges] of [
     );
   });
 }
+
+test('a cash sale that is confirmed an hour late is still recorded', async () => {
+  const scenario = await createDoorScenario();
+  const quote = await quoteDoorEntry(scenario, { tender: 'cash' });
+  await scenario.manager.post(`/quotes/${quote.id}/checkout`);
+  await advanceClock(server, HOUR_MS);
+  assert.equal((await scenario.manager.post(`/quotes/${quote.id}/confirm`)).status, 'fulfilled');
+});
 
 test('without a door price, entry costs what the cheapest Cover pass does, fees included', async () => {
   const scenario = await createScenario(server, { venue: { feeFixed: 150 } });

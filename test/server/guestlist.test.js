@@ -74,6 +74,22 @@ test('paging continues after the last entry of a page is deleted', async () => {
   );
 });
 
+test('an import that is repeated under one attemptId adds its names once', async () => {
+  const { manager, event } = await createScenario(server);
+  const body = { entries: [{ guestName: 'Ada', partySize: 2 }], attemptId: 'first' };
+  await manager.post(`/events/${event.id}/guestlist/import`, body);
+  assert.deepEqual(await manager.post(`/events/${event.id}/guestlist/import`, body), {
+    addedCount: 1,
+  });
+  assert.deepEqual(await listNames(manager, event), ['Ada']);
+});
+
+test('ownOnly leaves out the names of other lists', async () => {
+  const { manager, event } = await createPartyOfFour();
+  const { items } = await manager.get(`/events/${event.id}/guestlist?ownOnly=true`);
+  assert.deepEqual(items, []);
+});
+
 test('a promoter sees only their own names, and the door sees all', async () => {
   const scenario = await createPartyOfFour();
   const promoter = await addAssignedPromoter(scenario);

@@ -87,6 +87,16 @@ test('a payout lowers what is owed', async () => {
   assertFields(await getDashboardRow(promoter), { earned: 400, paid: 150, owed: 250 });
 });
 
+test('a payout that is repeated under one attemptId is recorded once', async () => {
+  const { manager, promoter, assignmentPath } = await sellWithPromoterCode();
+  await Promise.all(
+    ['first', 'first', 'second'].map((attemptId) =>
+      manager.post(`${assignmentPath}/payouts`, { amount: 100, attemptId }),
+    ),
+  );
+  assert.equal((await getDashboardRow(promoter)).paid, 200);
+});
+
 test('concurrent payouts never exceed what is owed', async () => {
   const { manager, promoter, assignmentPath } = await sellWithPromoterCode();
   await Promise.allSettled(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from '../../server/core/sql.js';
 import {
   addMenuItem,
   addPassType,
@@ -7,7 +8,9 @@ import {
   createScenario,
   purchaseBasket,
   setUpServer,
+  signUp,
 } from '../support/index.js';
+import { addPassHolder, transferPass } from '../support/nights.js';
 import {
   assertFields,
   listAllItems,
@@ -82,4 +85,20 @@ test('a sale lists its passes without their QR or code', async () => {
     code: undefined,
     qrSecret: undefined,
   });
+});
+
+test('a name shared by over 200 users finds the sales of its payers and holders', async () => {
+  const scenario = await createScenario(server);
+  await server.db.execute(sql`
+    insert into users (email, name, dob, created_at)
+    select number || '@handstamp.test', 'Sam Smith', '1990-01-01', now() from generate_series(1, 300) as number`);
+  const paid = await addPassHolder(scenario, { guest: await signUp(server, { name: 'Al Smith' }) });
+  const sent = await addPassHolder(scenario);
+  await transferPass(sent.guest, sent.pass, await signUp(server, { name: 'Bo Smith' }));
+  await addPassHolder(scenario);
+  const { items } = await scenario.manager.get(`/venues/${scenario.venue.id}/sales?q=smith`);
+  assert.deepEqual(
+    items.map((sale) => sale.refId),
+    [sent.pass.id, paid.pass.id],
+  );
 });

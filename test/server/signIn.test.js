@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../rules/time.js';
 import { sql } from '../../server/core/sql.js';
-import { advanceClock, fetchSignInCode, setClock, setUpServer, signUp } from '../support/index.js';
+import {
+  advanceClock,
+  fetchSignInCode,
+  setClock,
+  setUpServer,
+  signUp,
+  signUpMany,
+} from '../support/index.js';
 import { assertFieldError, assertFields } from '../support/office.js';
 
 const server = await setUpServer({ settings: { trustedProxies: '127.0.0.1' } });
@@ -207,4 +214,19 @@ test('sign-ins with the old password that race a reset leave no session', async 
     sql`select created_at from sessions where user_id = ${id}`,
   );
   assert.equal(sessions.length, 1);
+});
+
+test('concurrent requests each get their own session, and an unknown token gets none', async () => {
+  const guests = await signUpMany(server, 20);
+  const headers = { authorization: 'Bearer unknown' };
+  const replies = await Promise.all(
+    guests.flatMap((guest) => [
+      server.anonymous.request('GET', '/me', undefined, headers),
+      guest.request('GET', '/me'),
+    ]),
+  );
+  assert.deepEqual(
+    replies.map(({ status, body }) => body.id ?? status),
+    guests.flatMap((guest) => [401, guest.user.id]),
+  );
 });

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../rules/time.js';
+import { advanceClock, createScenario, setUpServer } from '../support/index.js';
+import {
+  addCheckedInGuest,
+  addPassHolder,
+  buildEventTimes,
+  listPasses,
+} from '../support/nights.js';
+
+const server = await setUpServer();
+
+test('a pass stays in the Wallet when its event is postponed by months', async () => {
+  const scenario = await createScenario(server);
+  const { guest } = await addPassHolder(scenario);
+  await scenario.manager.patch(
+    `/events/${scenario.event.id}`,
+    await buildEventTimes(server, 90 * DAY_MS),
+  );
+  await advanceClock(server, 60 * DAY_MS);
+  assert.equal((await listPasses(guest)).length, 1);
+});
+
+test('a guest stays checked in when the event is extended', async () => {
+  const scenario = await createScenario(server);
+  const { guest } = await addCheckedInGuest(scenario);
+  const endsAt = addMilliseconds(new Date(scenario.event.endsAt), 3 * HOUR_MS);
+  await scenario.manager.patch(`/events/${scenario.event.id}`, { endsAt });
+  await advanceClock(server, 6 * HOUR_MS);
+  assert.equal((await guest.get('/me/check-ins')).items.length, 1);
+});
