@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent } from 'react';
+import { PaymentConfirmations } from '../components/checkout/PaymentConfirmations';
 import { StackNavigator } from '../components/shell/StackNavigator';
 import { useApp, useStoreValue } from '../lib/AppContext';
 import { useConnectionMonitor } from '../lib/hooks/useConnectionMonitor';
@@ -34,6 +35,7 @@ export default function RootLayout() {
         <Stack.Screen name="auth/sign-in" options={{ animation: 'slide_from_bottom' }} />
       </StackNavigator>
       <SignInOnExpiry />
+      <PaymentConfirmations />
     </>
   );
 }

@@ -1,4 +1,4 @@
-// Large components that several staff screens share. The web twin loads them on demand.
+// Large components that several staff screens share. staffComponents.web.js loads them on demand.
 export { GuestlistEditor } from './guestlist/GuestlistEditor';
 export { EventForm } from './manage/EventForm';
 export { VenueForm } from './manage/VenueForm';

@@ -50,3 +50,12 @@ export function countItems(lines, menuItemId) {
 export function listCategories(menuItems) {
   return [...new Set(menuItems.map((item) => item.category))];
 }
+
+/** What is left of a guest's basket once `order` has been paid. */
+export function removeOrderedItems(basket, order) {
+  const lines = order.items.reduce(
+    (remainingLines, item) => changeQuantity(remainingLines, item, -item.qty),
+    basket.lines,
+  );
+  return { ...basket, lines, note: '' };
+}

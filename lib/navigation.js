@@ -1,5 +1,6 @@
 import { router, useNavigationContainerRef, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import { api } from './api';
 import { useApp, useIsSignedIn, usePreference } from './AppContext';
 import { PROFILE_QUERY_KEY } from './queryCache';
@@ -15,6 +16,12 @@ export function goBack(fallbackHref = '/') {
 export function resetTo(href) {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href);
+}
+
+/** Leaves a finished checkout. A browser keeps its history, so that Back does not leave the site. */
+export function replaceWithWallet() {
+  if (Platform.OS === 'web') router.replace('/wallet');
+  else resetTo('/wallet');
 }
 
 /** Returns a function that opens sign-in, which afterwards continues to `next` or to this screen. */

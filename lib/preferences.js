@@ -11,6 +11,8 @@ export const ACCOUNT_DEFAULTS = {
   workingEventId: null,
   basket: EMPTY_BASKET,
   pendingPayments: {},
+  formDrafts: {},
+  notifiedOrderId: null,
 };
 export const VISITOR_DEFAULTS = { city: null, promoterCodes: {} };
 

@@ -21,7 +21,7 @@ function createQueryClient() {
     queryCache: new QueryCache({ onError: dropStaffDataIfForbidden }),
     mutationCache: new MutationCache({ onError: dropStaffDataIfForbidden }),
     defaultOptions: {
-      // Unused data stays for the night, so that every visited screen can be read offline.
+      // Inactive queries are never garbage-collected, so that every visited screen can be read offline.
       queries: { networkMode: 'always', retry: false, gcTime: Infinity },
       hydrate: { queries: { gcTime: Infinity } },
       // The default would queue an offline action and send it later.

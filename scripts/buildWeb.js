@@ -26,6 +26,7 @@ function writeServiceWorker(sourcesByBundle) {
       'assets/assets/*.png',
       '**/*.{js,css,ttf}',
     ],
+    // The default ignores node_modules, which is in the path of the fonts.
     globIgnores: [],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     manifestTransforms: [(entries) => ({ manifest: entries.filter(isForGuests) })],

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { AccountButtons } from '../../components/account/AccountButtons';
 import { EventCard } from '../../components/discovery/EventCard';
-import { countFilters, FilterSheet, NO_FILTERS } from '../../components/discovery/FilterSheet';
+import {
+  countFilters,
+  FilterSheet,
+  NO_FILTERS,
+  PRICE_FILTER_CURRENCY,
+} from '../../components/discovery/FilterSheet';
 import { LocationPicker } from '../../components/discovery/LocationPicker';
 import { OwnLineCards } from '../../components/waitlist/OwnLineCards';
 import {
@@ -22,7 +27,7 @@ const WHEN_OPTIONS = toOptions({ tonight: 'Tonight', upcoming: 'Upcoming' });
 function toFeedParams({ genres, maxPrice, hasWaitlist, radiusKm, coordinates }, city) {
   return {
     genre: genres.join(',') || undefined,
-    maxPrice,
+    ...(maxPrice !== null && { maxPrice, maxPriceCurrency: PRICE_FILTER_CURRENCY }),
     hasWaitlist: hasWaitlist || undefined,
     ...(radiusKm ? { radiusKm, ...coordinates } : { city }),
   };

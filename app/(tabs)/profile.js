@@ -95,8 +95,16 @@ export default function ProfileScreen() {
   const isSignedIn = useIsSignedIn();
   const profileQuery = useProfile();
   const [theme, setTheme] = usePreference('theme');
-  // The phone is wiped even if the server cannot be told.
-  const signOut = useAction(() => api.auth.signOut().finally(session.signOut));
+  const signOut = useAction(async () => {
+    try {
+      await api.auth.signOut();
+    } catch (error) {
+      // Offline, the token is only forgotten. "Sign out other devices" revokes it later.
+      if (error.code !== 'offline') throw error;
+    } finally {
+      await session.signOut();
+    }
+  });
 
   return (
     <Screen isTab title="Profile">

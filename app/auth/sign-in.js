@@ -15,15 +15,17 @@ const APP_PATH = /^\/[a-z]/;
 
 export default function SignInScreen() {
   const { next = '/' } = useLocalSearchParams();
-  const { session } = useApp();
+  const { session, preferences } = useApp();
   const hasExpired = useStoreValue(session.store, 'hasExpired');
   const openWorkspace = useOpenWorkspace();
   const [codeRequest, setCodeRequest] = useState(null);
 
   async function finishSignIn({ token, user, isNewUser }) {
+    // The screen that an expired session was on means nothing to another account.
+    const isOtherAccount = hasExpired && preferences.getState().accountId !== user.id;
     await session.signIn({ token, user });
     const [workspace] = listWorkspaces(user.memberships);
-    if (APP_PATH.test(next) && !TAB_PATH.test(next)) router.dismissTo(next);
+    if (APP_PATH.test(next) && !TAB_PATH.test(next) && !isOtherAccount) router.dismissTo(next);
     else if (isNewUser) router.replace('/auth/welcome');
     else if (workspace) openWorkspace(workspace);
     else router.dismissTo(next === '/wallet' || next === '/order' ? next : '/');

@@ -24,7 +24,7 @@ export default function CompScannerScreen() {
               <Button
                 variant="overlay"
                 label="Try again"
-                onPress={() => scanner.scan(result.input)}
+                onPress={() => scanner.scanCode(result.input)}
               />
             )}
             <Button variant="white" label="Next guest" onPress={dismiss} />

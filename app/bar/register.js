@@ -27,7 +27,7 @@ function SaleEditor({ sale, currency }) {
         isCompact
         label="Clear sale"
         disabled={sale.payment.isLocked}
-        onPress={sale.clear}
+        onPress={sale.clearSale}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { BoothGuests } from '../../components/wallet/BoothGuests';
 import { Ticket } from '../../components/wallet/Ticket';
 import { WalletItemScreen } from '../../components/wallet/WalletItemScreen';
 import { BOOKING_BADGES } from '../../lib/labels';
+import { isUsable } from '../../lib/wallet';
 
 function describeBooking({ status, isHost, partySize }) {
   if (status === 'refunded') return 'This table was refunded, less what was served.';
@@ -19,7 +20,7 @@ export default function BookingScreen() {
   return (
     <WalletItemScreen title="Your table" listName="bookings">
       {(booking) => {
-        const isOpen = booking.status === 'confirmed' || booking.status === 'seated';
+        const isOpen = isUsable(booking);
         return (
           <>
             <Ticket

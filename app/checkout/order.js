@@ -17,7 +17,6 @@ import { usePreference } from '../../lib/AppContext';
 import { calculateSubtotal, repriceLines } from '../../lib/basket';
 import { useNotificationPrompt } from '../../lib/hooks/usePushNotifications';
 import { resetTo } from '../../lib/navigation';
-import { EMPTY_BASKET } from '../../lib/preferences';
 import { useCheckIns, useGuestMenu } from '../../lib/queries/orders';
 import { calculatePercentage } from '../../rules/money';
 
@@ -33,7 +32,6 @@ function OrderCheckout({ checkIn }) {
 
   function openTracker({ order }) {
     router.replace(`/tracker/${order.id}`);
-    setBasket(EMPTY_BASKET);
     promptForNotifications();
   }
 

@@ -4,14 +4,14 @@ import { CheckoutScreen } from '../../components/checkout/CheckoutScreen';
 import { AppliedPromoterCode } from '../../components/event/PromoterCode';
 import { Card, Notice, Row, Stepper } from '../../components/ui';
 import { usePromoterCode } from '../../lib/hooks/usePromoterCode';
-import { resetTo } from '../../lib/navigation';
+import { replaceWithWallet } from '../../lib/navigation';
 import { MAX_PASS_QUANTITY } from '../../rules/passKinds';
 
 export default function PassCheckoutScreen() {
   const { eventId, passTypeId, upgradePassId } = useLocalSearchParams();
   const [promoterCode] = usePromoterCode(eventId);
   const [quantity, setQuantity] = useState(1);
-  const checkoutProps = { eventId, paymentKey: passTypeId, onFulfilled: () => resetTo('/wallet') };
+  const checkoutProps = { eventId, paymentKey: passTypeId, onFulfilled: replaceWithWallet };
 
   if (upgradePassId) {
     return (
@@ -30,7 +30,7 @@ export default function PassCheckoutScreen() {
     <CheckoutScreen
       {...checkoutProps}
       basket={{ passTypeId, quantity, promoterCode }}
-      successMessage="You're in. Show the QR code at the door."
+      successMessage="Pass bought. Show the QR code at the door."
     >
       <Card>
         <Row title="Quantity" subtitle={`One each, up to ${MAX_PASS_QUANTITY}`}>

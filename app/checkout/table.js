@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { CheckoutScreen } from '../../components/checkout/CheckoutScreen';
 import { Card, Notice, QueryScreen, Row, Stepper } from '../../components/ui';
-import { resetTo } from '../../lib/navigation';
+import { replaceWithWallet } from '../../lib/navigation';
 import { useEvent } from '../../lib/queries/events';
 
 function TableCheckout({ event, tableId }) {
@@ -14,7 +14,7 @@ function TableCheckout({ event, tableId }) {
       basket={{ eventId: event.id, tableId, partySize }}
       paymentKey={`${event.id}:${tableId}`}
       successMessage="Your table is booked."
-      onFulfilled={() => resetTo('/wallet')}
+      onFulfilled={replaceWithWallet}
     >
       <Card>
         <Row title="Party size" subtitle="One QR code admits you all together">

@@ -5,20 +5,20 @@ import { LatestScans } from '../../components/door/LatestScans';
 import { PassFinder } from '../../components/door/PassFinder';
 import { SegmentedControl, toOptions } from '../../components/ui';
 
-const TASK_OPTIONS = toOptions({ sell: 'Sell entry', find: 'Find a pass', scans: 'Latest scans' });
+const MODE_OPTIONS = toOptions({ sell: 'Sell entry', find: 'Find a pass', scans: 'Latest scans' });
 
 export default function DoorDeskScreen() {
-  const [task, setTask] = useState('sell');
+  const [mode, setMode] = useState('sell');
   return (
     <DoorScreen
       title="Desk"
       toolbar={
-        <SegmentedControl label="Task" options={TASK_OPTIONS} value={task} onChange={setTask} />
+        <SegmentedControl label="Task" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       }
     >
-      {task === 'sell' && <DoorSale />}
-      {task === 'find' && <PassFinder />}
-      {task === 'scans' && <LatestScans />}
+      {mode === 'sell' && <DoorSale />}
+      {mode === 'find' && <PassFinder />}
+      {mode === 'scans' && <LatestScans />}
     </DoorScreen>
   );
 }

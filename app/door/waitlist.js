@@ -4,17 +4,9 @@ import { DoorScreen } from '../../components/door/DoorScreen';
 import { PartyTenderPanel } from '../../components/door/PartyTenderPanel';
 import { WaitlistCard } from '../../components/door/WaitlistCard';
 import { PartySheet } from '../../components/guestlist/PartySheet';
-import {
-  Button,
-  ButtonRow,
-  ConfirmDialog,
-  QueryList,
-  SegmentedControl,
-  toOptions,
-} from '../../components/ui';
+import { Button, ButtonRow, QueryList, SegmentedControl, toOptions } from '../../components/ui';
 import { api } from '../../lib/api';
 import { useAction } from '../../lib/hooks/useAction';
-import { useAdmission } from '../../lib/hooks/useAdmission';
 import { useDoorWaitlist } from '../../lib/queries/waitlist';
 import { useIsWideLayout } from '../../lib/theme';
 import { useWorkingEvent } from '../../lib/workspaces';
@@ -44,18 +36,16 @@ export default function DoorWaitlistScreen() {
   const callNext = useAction(() => api.waitlist.callNext(eventId), {
     onSuccess: () => setView('line'),
   });
-  // If a pass has gone since the list was loaded, the total is not 0 and the server refuses.
-  const admitOnPasses = useAdmission((entryId, override) =>
-    api.waitlist.admit(entryId, { tender: 'cash', expectedTotal: 0, override }),
+  // The panel follows the line, because the party may buy passes or be admitted while it is open.
+  const liveEntry = useDoorWaitlist(eventId, 'line').data?.find(
+    ({ id }) => id === chargedEntry?.id,
   );
 
-  // The panel follows the list, because the party may buy passes while it is open.
-  const entryToCharge =
-    entriesQuery.data?.find(({ id }) => id === chargedEntry?.id) ?? chargedEntry;
-  const footer = entryToCharge ? (
+  const footer = chargedEntry ? (
     <PartyTenderPanel
-      key={entryToCharge.id}
-      entry={entryToCharge}
+      key={chargedEntry.id}
+      entry={liveEntry ?? chargedEntry}
+      hasLeftLine={!liveEntry}
       onClose={() => setChargedEntry(null)}
     />
   ) : (
@@ -69,6 +59,7 @@ export default function DoorWaitlistScreen() {
       <Button
         icon="megaphone"
         label="Call next"
+        hasCooldown
         isBusy={callNext.isPending}
         onPress={callNext.run}
       />
@@ -90,11 +81,7 @@ export default function DoorWaitlistScreen() {
         renderItem={(entry) => (
           <WaitlistCard
             entry={entry}
-            onAdmit={() =>
-              entry.passCount >= entry.partySize
-                ? admitOnPasses.run(entry.id)
-                : setChargedEntry(entry)
-            }
+            onCharge={() => setChargedEntry(entry)}
             onShowDoorPass={() => setDoorPassEntryId(entry.id)}
           />
         )}
@@ -112,7 +99,6 @@ export default function DoorWaitlistScreen() {
       {doorPassEntryId && (
         <DoorPassSheet originId={doorPassEntryId} onClose={() => setDoorPassEntryId(null)} />
       )}
-      {admitOnPasses.overrideDialog && <ConfirmDialog {...admitOnPasses.overrideDialog} />}
     </DoorScreen>
   );
 }

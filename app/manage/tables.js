@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormMoney, FormSheet, FormSwitch, FormText, FormWholeNumber } from '../../components/form';
 import {
   Button,
@@ -18,15 +19,23 @@ import { useIsWideLayout } from '../../lib/theme';
 import { useWorkspace } from '../../lib/workspaces';
 import { formatMoney } from '../../rules/money';
 
+function suggestLabel(tables = []) {
+  const boothNumbers = tables.map(({ label }) => Number(label.match(/^Booth (\d+)$/i)?.[1] ?? 0));
+  return `Booth ${Math.max(0, ...boothNumbers) + 1}`;
+}
+
 /** A `table` without an id is a new one. */
 function TableSheet({ table, onClose }) {
   const { venueId, currency } = useWorkspace();
   const form = useApiForm({
     defaultValues: table,
-    submitValues: (values) =>
-      table.id ? api.tables.update(table.id, values) : api.tables.create(venueId, values),
+    submitValues(values) {
+      const fields = { ...values, minSpend: values.minSpend || 0 };
+      return table.id ? api.tables.update(table.id, fields) : api.tables.create(venueId, fields);
+    },
     onSuccess: onClose,
   });
+  const vipOnly = useWatch({ control: form.control, name: 'vipOnly' });
   return (
     <FormSheet
       form={form}
@@ -37,7 +46,9 @@ function TableSheet({ table, onClose }) {
       <FormText form={form} name="label" label="Name" autoCapitalize="words" />
       <Grid columnCount={2}>
         <FormWholeNumber form={form} name="capacity" label="Seats" />
-        <FormMoney form={form} name="minSpend" label="Minimum spend" currency={currency} />
+        {!vipOnly && (
+          <FormMoney form={form} name="minSpend" label="Minimum spend" currency={currency} />
+        )}
       </Grid>
       <FormSwitch
         form={form}
@@ -67,7 +78,7 @@ export default function TablesScreen() {
   const tablesQuery = useTables(venueId);
   const [editedTable, setEditedTable] = useState(null);
   const newTable = {
-    label: `Booth ${(tablesQuery.data?.length ?? 0) + 1}`,
+    label: suggestLabel(tablesQuery.data),
     capacity: 6,
     minSpend: null,
     vipOnly: false,

@@ -9,7 +9,7 @@ import { PASS_KINDS } from '../../rules/passKinds';
 import { formatCount } from '../../rules/text';
 import { formatTime } from '../../rules/time';
 
-const SIDE_OPTIONS = toOptions({ entry: 'Entry', comp: 'Drink token' });
+const CODE_TYPE_OPTIONS = toOptions({ entry: 'Entry', comp: 'Drink token' });
 
 function describeClosedPass(pass) {
   if (pass.status === 'refunded') return 'This pass was refunded to whoever paid.';
@@ -18,9 +18,9 @@ function describeClosedPass(pass) {
 }
 
 function PassTicket({ pass }) {
-  const [side, setSide] = useState('entry');
+  const [codeType, setCodeType] = useState('entry');
   const isValid = pass.status === 'active' || pass.status === 'used';
-  const isUsable = isValid && pass.event.status === 'published';
+  const hasActions = isValid && pass.event.status === 'published';
   const hasToken = isValid && pass.compQr !== undefined;
   const closedMessage = describeClosedPass(pass);
   const compBadge = {
@@ -34,12 +34,12 @@ function PassTicket({ pass }) {
       {hasToken && (
         <SegmentedControl
           label="Code to show"
-          options={SIDE_OPTIONS}
-          value={side}
-          onChange={setSide}
+          options={CODE_TYPE_OPTIONS}
+          value={codeType}
+          onChange={setCodeType}
         />
       )}
-      {hasToken && side === 'comp' ? (
+      {hasToken && codeType === 'comp' ? (
         <Ticket
           event={pass.event}
           label="Drink token"
@@ -58,13 +58,13 @@ function PassTicket({ pass }) {
           caption={closedMessage ?? 'Show this at the door'}
         />
       )}
-      {isUsable && pass.hasTransferLink && (
+      {hasActions && pass.hasTransferLink && (
         <Notice>You sent this pass. It stays yours until your friend claims it.</Notice>
       )}
-      {isUsable && pass.status === 'used' && (
+      {hasActions && pass.status === 'used' && (
         <Button icon="wine" label="Order a drink" onPress={() => router.dismissTo('/order')} />
       )}
-      {isUsable && <SendPassButton pass={pass} />}
+      {hasActions && <SendPassButton pass={pass} />}
     </>
   );
 }

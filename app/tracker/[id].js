@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { OrderSteps } from '../../components/order/OrderSteps';
 import { SameAgainButton } from '../../components/order/SameAgainButton';
 import { SignInGate } from '../../components/shell/SignInGate';
@@ -16,7 +16,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { api } from '../../lib/api';
-import { useServices } from '../../lib/AppContext';
+import { usePreference, useServices } from '../../lib/AppContext';
 import { useServerNow } from '../../lib/hooks/useServerNow';
 import { formatOrderItem, getOrderBadge } from '../../lib/labels';
 import { useOrder } from '../../lib/queries/orders';
@@ -51,9 +51,15 @@ function OrderProgress({ order }) {
   const { notifier, crashReporter } = useServices();
   const { id, status } = order;
   const { label } = getOrderBadge(order);
+  const [notifiedOrderId, setNotifiedOrderId] = usePreference('notifiedOrderId');
+  const notifyOnce = useEffectEvent(() => {
+    if (notifiedOrderId === id) return;
+    setNotifiedOrderId(id);
+    notifier.onReady(id).catch(crashReporter.record);
+  });
   useEffect(() => {
-    if (status === 'ready') notifier.onReady(id).catch(crashReporter.record);
-  }, [id, status, notifier, crashReporter]);
+    if (status === 'ready') notifyOnce();
+  }, [status]);
 
   return (
     <>

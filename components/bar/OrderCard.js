@@ -11,6 +11,7 @@ function AdvanceButton({ orderId, action, ...buttonProps }) {
   return (
     <Button
       isCompact
+      hasCooldown
       className="flex-1"
       isBusy={advance.isPending}
       onPress={advance.run}

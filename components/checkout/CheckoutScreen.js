@@ -14,7 +14,7 @@ import { EventBanner } from '../shared/EventBanner';
 import { AmountRows, Button, Card, ErrorNotice, IconLine, PriceBar, Screen } from '../ui';
 import { PaymentStatus } from './PaymentStatus';
 
-const REQUOTE_DELAY_MS = 250;
+const REQUOTE_DELAY_MS = 500;
 const STALE_QUOTE_CODES = ['quote_expired', 'credit_changed'];
 
 function getPayLabel(payment, quote) {
@@ -83,7 +83,7 @@ export function CheckoutScreen({
             icon="lock-closed"
             label={getPayLabel(payment, quote)}
             isBusy={payment.isLocked || isQuoting}
-            onPress={() => payment.pay(() => quote)}
+            onPress={() => payment.startPayment(() => quote)}
           />
         )}
       </PriceBar>

@@ -7,8 +7,9 @@ export function PaymentStatus({ payment, canSkip }) {
   return (
     <>
       <Notice icon="time">
-        We are still checking with the payment provider. Don&apos;t pay again: this either goes
-        through or is refunded.
+        {canSkip
+          ? "Still confirming. Don't charge again: this sale is recorded as soon as the server answers."
+          : "Still confirming. Don't pay again: this either goes through or is refunded."}
       </Notice>
       {canSkip && (
         <Button variant="secondary" isCompact label="Start the next sale" onPress={payment.reset} />

@@ -1,10 +1,12 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useLocate } from '../../lib/hooks/useLocate';
+import { useLocationRequest } from '../../lib/hooks/useLocationRequest';
 import { formatGenre } from '../../lib/labels';
 import { FormChips, FormMoney, FormSwitch } from '../form';
 import { Button, ButtonRow, Chips, ErrorNotice, Field, Sheet } from '../ui';
 import { CityChips } from './LocationPicker';
 
+// The ceiling is one number for all venues. This currency only fixes its scale at two decimals.
+export const PRICE_FILTER_CURRENCY = 'USD';
 export const NO_FILTERS = {
   genres: [],
   radiusKm: null,
@@ -26,12 +28,14 @@ export function countFilters({ genres, radiusKm, maxPrice, hasWaitlist }) {
 export function FilterSheet({ selection, options, onApply, onClose }) {
   const form = useForm({ defaultValues: selection });
   const draft = useWatch({ control: form.control });
-  const locate = useLocate((coordinates, radiusKm) => {
+  const locate = useLocationRequest((coordinates, radiusKm) => {
     form.setValue('coordinates', coordinates);
     form.setValue('radiusKm', radiusKm);
   });
-  const currency = (options.cities.find((city) => city.name === draft.city) ?? options.cities[0])
-    ?.currency;
+  const cities = options.cities.filter(
+    ({ name }) => draft.radiusKm || !draft.city || name === draft.city,
+  );
+  const currencies = [...new Set(cities.map((city) => city.currency))];
 
   function applyAndClose(newSelection) {
     onApply(newSelection);
@@ -80,16 +84,15 @@ export function FilterSheet({ selection, options, onApply, onClose }) {
           onChange={(city) => form.setValue('city', city)}
         />
       )}
-      {currency && (
-        <FormMoney
-          form={form}
-          name="maxPrice"
-          label="Highest price"
-          hint="Fees included."
-          currency={currency}
-          isOptional
-        />
-      )}
+      <FormMoney
+        form={form}
+        name="maxPrice"
+        label="Highest price"
+        hint="In the venue's currency, fees included."
+        currency={PRICE_FILTER_CURRENCY}
+        unit={currencies.length === 1 ? currencies[0] : null}
+        isOptional
+      />
       <FormSwitch
         form={form}
         name="hasWaitlist"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLocate } from '../../lib/hooks/useLocate';
+import { useLocationRequest } from '../../lib/hooks/useLocationRequest';
 import { Button, Chips, ErrorNotice, Field, Section, Sheet } from '../ui';
 
 const NEARBY_RADIUS_KM = 25;
@@ -22,7 +22,7 @@ export function LocationPicker({ title, selection, options, onApply }) {
     onApply({ ...selection, ...changes });
     setIsOpen(false);
   }
-  const locate = useLocate((coordinates) =>
+  const locate = useLocationRequest((coordinates) =>
     applyChanges({ coordinates, radiusKm: NEARBY_RADIUS_KM }),
   );
   const label = selection.radiusKm

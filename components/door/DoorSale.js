@@ -10,9 +10,28 @@ import { MAX_PARTY_SIZE } from '../../rules/waitlist';
 import { TenderButtons } from '../station/TenderButtons';
 import { BalanceCard, Button, Card, Column, EmptyState, QueryView, Row, Stepper } from '../ui';
 import { DoorPassSheet } from './DoorPassSheet';
-import { OverrideSwitch } from './PartyTenderPanel';
+import { OverrideSwitch, useExceedsCapacity } from './OverrideSwitch';
 
-function DoorSaleForm({ unitPrice, onSold }) {
+function LastSaleCard({ paymentId }) {
+  const [isShowingPass, setIsShowingPass] = useState(false);
+  return (
+    <Card role="status" stripeTone="green">
+      <Row icon="checkmark-circle" tone="green" title="Paid and admitted" subtitle="Last sale">
+        <Button
+          variant="secondary"
+          isCompact
+          label="Door pass"
+          onPress={() => setIsShowingPass(true)}
+        />
+      </Row>
+      {isShowingPass && (
+        <DoorPassSheet originId={paymentId} onClose={() => setIsShowingPass(false)} />
+      )}
+    </Card>
+  );
+}
+
+function DoorSaleForm({ unitPrice, lastPaymentId, onSold }) {
   const { cardReader } = useServices();
   const { currency } = useWorkspace();
   const eventId = useWorkingEvent().id;
@@ -23,9 +42,10 @@ function DoorSaleForm({ unitPrice, onSold }) {
     provider: cardReader,
     onFulfilled: onSold,
   });
+  const exceedsCapacity = useExceedsCapacity(quantity);
   const total = quantity * unitPrice;
   const sellEntry = (tender) =>
-    payment.pay(() =>
+    payment.startPayment(() =>
       api.quotes.createForDoor(eventId, { quantity, tender, override, expectedTotal: total }),
     );
   return (
@@ -40,8 +60,16 @@ function DoorSaleForm({ unitPrice, onSold }) {
           onChange={setQuantity}
         />
       </Row>
-      <OverrideSwitch payment={payment} value={override} onChange={setOverride} />
-      <TenderButtons payment={payment} total={total} onTender={sellEntry} />
+      {exceedsCapacity && <OverrideSwitch value={override} onChange={setOverride} />}
+      <TenderButtons
+        payment={payment}
+        total={total}
+        disabled={exceedsCapacity && !override}
+        onTender={sellEntry}
+      />
+      {!payment.isLocked && !payment.errorMessage && lastPaymentId && (
+        <LastSaleCard paymentId={lastPaymentId} />
+      )}
     </>
   );
 }
@@ -49,7 +77,6 @@ function DoorSaleForm({ unitPrice, onSold }) {
 export function DoorSale() {
   const priceQuery = useDoorPrice(useWorkingEvent().id);
   const [lastPaymentId, setLastPaymentId] = useState(null);
-  const [isShowingPass, setIsShowingPass] = useState(false);
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <Column className="gap-4 p-4">
@@ -65,31 +92,12 @@ export function DoorSale() {
               <DoorSaleForm
                 key={lastPaymentId}
                 unitPrice={price}
+                lastPaymentId={lastPaymentId}
                 onSold={({ paymentId }) => setLastPaymentId(paymentId)}
               />
             )
           }
         </QueryView>
-        {lastPaymentId && (
-          <Card role="status" stripeTone="green">
-            <Row
-              icon="checkmark-circle"
-              tone="green"
-              title="Paid and admitted"
-              subtitle="Last sale"
-            >
-              <Button
-                variant="secondary"
-                isCompact
-                label="Door pass"
-                onPress={() => setIsShowingPass(true)}
-              />
-            </Row>
-          </Card>
-        )}
-        {isShowingPass && (
-          <DoorPassSheet originId={lastPaymentId} onClose={() => setIsShowingPass(false)} />
-        )}
       </Column>
     </ScrollView>
   );

@@ -34,10 +34,9 @@ function DoorCount() {
   const count = useDoorCount(eventId).data;
   const [isCorrecting, setIsCorrecting] = useState(false);
   const countOut = useAction(() => api.door.countOut(eventId), { isRepeatable: true });
-  const countBackIn = useAdmission(
-    (_input, override) => api.door.countBackIn(eventId, { override }),
-    { isRepeatable: true },
-  );
+  const countBackIn = useAdmission((override) => api.door.countBackIn(eventId, { override }), {
+    isRepeatable: true,
+  });
   const countText = count
     ? `${count.inside} / ${count.capacity} ${count.inside >= count.capacity ? 'full' : 'inside'}`
     : 'Counting…';

@@ -7,7 +7,7 @@ import { Button } from '../ui';
 const OVERRIDABLE_CODES = ['venue_full', 'must_queue'];
 
 /** `onFollowUp` receives what to show in a FollowUpSheet, which outlives the result. */
-export function EntryResult({ scanner: { result, scan }, onFollowUp, onDismiss }) {
+export function EntryResult({ scanner: { result, scanCode }, onFollowUp, onDismiss }) {
   return (
     <ScanResult result={result}>
       {result.isAccepted && (
@@ -28,11 +28,11 @@ export function EntryResult({ scanner: { result, scan }, onFollowUp, onDismiss }
         <Button
           variant="overlay"
           label="Admit anyway"
-          onPress={() => scan({ ...result.input, override: true })}
+          onPress={() => scanCode({ ...result.input, override: true })}
         />
       )}
       {result.canRetry && (
-        <Button variant="overlay" label="Try again" onPress={() => scan(result.input)} />
+        <Button variant="overlay" label="Try again" onPress={() => scanCode(result.input)} />
       )}
       <Button variant="white" label="Next guest" onPress={onDismiss} />
     </ScanResult>
@@ -44,7 +44,7 @@ export function FollowUpSheet({ followUp: { type, name, scanId, passId }, onTurn
   return (
     <ReasonSheet
       title={`Turn away ${name}`}
-      message="They are refunded, told why and taken off the count. This works for 5 minutes after the scan."
+      message="They are refunded, told why and taken off the count. This works for 5 minutes after the scanCode."
       suggestions={['No valid ID', 'Too intoxicated', 'Dress code', 'Behaviour']}
       submitLabel="Turn away and refund"
       successMessage="Turned away and refunded"

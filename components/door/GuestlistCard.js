@@ -10,7 +10,7 @@ export function GuestlistCard({ entry, onShowDoorPass }) {
   const expectedCount = partySize - arrivedCount;
   const [chosenCount, setChosenCount] = useState(partySize);
   const count = Math.min(chosenCount, expectedCount);
-  const checkIn = useAdmission((_input, override) =>
+  const checkIn = useAdmission((override) =>
     api.guestlist.checkIn(id, { count, arrivedCount, override }),
   );
   const undo = useAction(() => api.guestlist.undoCheckIn(id, { count: 1, arrivedCount }));
@@ -19,6 +19,7 @@ export function GuestlistCard({ entry, onShowDoorPass }) {
       variant="outlined"
       isCompact
       label="Check in"
+      hasCooldown
       isBusy={checkIn.isPending}
       onPress={checkIn.run}
     />
@@ -52,6 +53,7 @@ export function GuestlistCard({ entry, onShowDoorPass }) {
             variant="raised"
             isCompact
             label={arrivedCount === 1 ? 'Undo' : 'Undo one'}
+            hasCooldown
             isBusy={undo.isPending}
             onPress={undo.run}
           />

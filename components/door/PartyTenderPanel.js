@@ -8,28 +8,18 @@ import { useWorkspace } from '../../lib/workspaces';
 import { formatMoney } from '../../rules/money';
 import { formatCount } from '../../rules/text';
 import { TenderButtons } from '../station/TenderButtons';
-import { Button, IconButton, Row, SwitchRow } from '../ui';
-
-export function OverrideSwitch({ payment, value, onChange }) {
-  if (!value && payment.errorCode !== 'venue_full') return null;
-  return (
-    <SwitchRow
-      label="Admit past capacity"
-      hint="This is logged"
-      value={value}
-      onChange={onChange}
-    />
-  );
-}
+import { Button, IconButton, Row } from '../ui';
+import { OverrideSwitch, useExceedsCapacity } from './OverrideSwitch';
 
 /** Takes cash, card or a free entry for the part of a party that holds no pass, then admits it. */
-export function PartyTenderPanel({ entry, onClose }) {
+export function PartyTenderPanel({ entry, hasLeftLine, onClose }) {
   const { cardReader } = useServices();
   const { currency } = useWorkspace();
   const showToast = useToast();
   const [override, setOverride] = useState(false);
   const unitPrice = useDoorPrice(entry.eventId).data?.price ?? null;
   const unpaidCount = Math.max(0, entry.partySize - entry.passCount);
+  const exceedsCapacity = useExceedsCapacity(entry.partySize);
   const total = unitPrice * unpaidCount;
 
   function finishAdmission() {
@@ -43,7 +33,7 @@ export function PartyTenderPanel({ entry, onClose }) {
   });
 
   function admitParty(tender) {
-    payment.pay(async () => {
+    payment.startPayment(async () => {
       const { quote } = await api.waitlist.admit(entry.id, {
         tender,
         override,
@@ -55,6 +45,16 @@ export function PartyTenderPanel({ entry, onClose }) {
     });
   }
 
+  if (hasLeftLine && !payment.isLocked && !payment.wasRefunded) {
+    return (
+      <Row
+        title={`${entry.name} is no longer in line`}
+        subtitle="Don't charge again. Recent shows whether they were admitted."
+      >
+        <IconButton label="Dismiss" icon="close" onPress={onClose} />
+      </Row>
+    );
+  }
   return (
     <>
       <Row
@@ -67,11 +67,11 @@ export function PartyTenderPanel({ entry, onClose }) {
       >
         <IconButton label="Don't admit yet" icon="close" onPress={onClose} />
       </Row>
-      <OverrideSwitch payment={payment} value={override} onChange={setOverride} />
+      {exceedsCapacity && <OverrideSwitch value={override} onChange={setOverride} />}
       <TenderButtons
         payment={payment}
         total={total}
-        disabled={unitPrice === null}
+        disabled={unitPrice === null || (exceedsCapacity && !override)}
         onTender={admitParty}
       />
       <Button

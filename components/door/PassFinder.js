@@ -32,8 +32,9 @@ export function PassFinder() {
                 <Button
                   isCompact
                   label="Admit"
+                  hasCooldown
                   disabled={scanner.isPending}
-                  onPress={() => scanner.scan({ code: pass.id })}
+                  onPress={() => scanner.scanCode({ code: pass.id })}
                 />
               ) : (
                 <Badge {...PASS_BADGES[pass.status]} />

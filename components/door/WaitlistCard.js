@@ -1,11 +1,12 @@
 import { api } from '../../lib/api';
 import { useAction } from '../../lib/hooks/useAction';
+import { useAdmission } from '../../lib/hooks/useAdmission';
 import { useServerNow } from '../../lib/hooks/useServerNow';
 import { formatAge, joinDetails } from '../../lib/labels';
 import { formatCount } from '../../rules/text';
 import { formatCountdown, MINUTE_MS } from '../../rules/time';
 import { isInLine } from '../../rules/waitlist';
-import { Badge, Button, ButtonRow, Card, Row } from '../ui';
+import { Badge, Button, ButtonRow, Card, ConfirmDialog, Row } from '../ui';
 
 const TONE_BY_STATUS = { waiting: 'amber', called: 'green', admitted: 'blue', no_show: 'red' };
 
@@ -18,11 +19,15 @@ function CalledBadge({ expiresAt }) {
   );
 }
 
-export function WaitlistCard({ entry, onAdmit, onShowDoorPass }) {
+export function WaitlistCard({ entry, onCharge, onShowDoorPass }) {
   const { id, name, status, partySize, passCount } = entry;
   const now = useServerNow(MINUTE_MS);
   const markNoShow = useAction(() => api.waitlist.markNoShow(id));
   const restore = useAction(() => api.waitlist.restore(id), { successMessage: 'Back in line' });
+  // If a pass has gone since the list was loaded, the total is not 0 and the server refuses.
+  const admit = useAdmission((override) =>
+    api.waitlist.admit(id, { tender: 'cash', expectedTotal: 0, override }),
+  );
   const tone = TONE_BY_STATUS[status];
 
   if (!isInLine(entry)) {
@@ -63,6 +68,7 @@ export function WaitlistCard({ entry, onAdmit, onShowDoorPass }) {
           variant="raised"
           isCompact
           label="No-show"
+          hasCooldown
           isBusy={markNoShow.isPending}
           onPress={markNoShow.run}
         />
@@ -70,9 +76,12 @@ export function WaitlistCard({ entry, onAdmit, onShowDoorPass }) {
           variant={status === 'called' ? 'primary' : 'outlined'}
           isCompact
           label="Admit"
-          onPress={onAdmit}
+          hasCooldown
+          isBusy={admit.isPending}
+          onPress={passCount >= partySize ? admit.run : onCharge}
         />
       </ButtonRow>
+      {admit.overrideDialog && <ConfirmDialog {...admit.overrideDialog} />}
     </Card>
   );
 }

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { useOpenAfterSignIn } from '../../lib/navigation';
-import { useCheckIns } from '../../lib/queries/orders';
+import { useIsCheckedIn } from '../../lib/queries/orders';
 import { useOwnLines } from '../../lib/queries/waitlist';
 import { Button, Text } from '../ui';
 
 /** The event's pinned action: Order once inside, and otherwise the waitlist. */
 export function EventActions({ event }) {
   const openAfterSignIn = useOpenAfterSignIn();
-  const isThisEvent = (item) => item.event.id === event.id;
-  const isCheckedIn = useCheckIns().data?.some(isThisEvent);
-  const isInLine = useOwnLines().data?.some(isThisEvent);
+  const isCheckedIn = useIsCheckedIn(event.id);
+  const hasJoinedLine = useOwnLines().data?.some((line) => line.event.id === event.id);
 
   if (isCheckedIn)
     return <Button icon="wine" label="Order" onPress={() => router.dismissTo('/order')} />;
@@ -18,7 +17,7 @@ export function EventActions({ event }) {
       <Button
         variant="outlined"
         icon="hourglass"
-        label={isInLine ? 'See my place in line' : 'Join waitlist'}
+        label={hasJoinedLine ? 'See my place in line' : 'Join waitlist'}
         onPress={() => openAfterSignIn(`/waitlist/${event.id}`)}
       />
     );

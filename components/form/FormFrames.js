@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { Button, ConfirmDialog, ErrorNotice, Screen, Sheet, Text } from '../ui';
+import { Button, ConfirmDialog, ErrorNotice, Notice, Screen, Sheet, Text } from '../ui';
+import { useFormDraft } from './useFormDraft';
 
 export function SubmitButton({ form, label, variant }) {
   return (
@@ -25,21 +26,26 @@ function DiscardDialog({ onDiscard, onClose }) {
   );
 }
 
-/** Asks before the screen is left, by any kind of Back, while `hasUnsavedChanges`. */
-export function LeaveGuard({ hasUnsavedChanges }) {
+/** Asks before the screen is left while `hasUnsavedChanges`. */
+export function LeaveGuard({ hasUnsavedChanges, onDiscard }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
     <DiscardDialog
-      onDiscard={() => navigation.dispatch(blockedAction)}
+      onDiscard={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );
 }
 
-export function FormScreen({ form, submitLabel, children, ...screenProps }) {
+export function FormScreen({ form, submitLabel, isDeleted, children, ...screenProps }) {
+  const hasUnsavedChanges = form.isDirty && !form.isSaved && !isDeleted;
+  const { hasRestoredDraft, discardDraft } = useFormDraft(form, hasUnsavedChanges);
   const footer = (
     <>
       {form.hasFieldErrors && (
@@ -52,8 +58,12 @@ export function FormScreen({ form, submitLabel, children, ...screenProps }) {
   );
   return (
     <Screen footer={footer} {...screenProps}>
+      {hasRestoredDraft && <Notice>We kept what you typed last time. It is not saved yet.</Notice>}
       {children}
-      <LeaveGuard hasUnsavedChanges={form.isDirty && !form.isPending && !form.isSaved} />
+      <LeaveGuard
+        hasUnsavedChanges={hasUnsavedChanges && !form.isPending}
+        onDiscard={discardDraft}
+      />
     </Screen>
   );
 }

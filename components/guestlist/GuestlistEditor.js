@@ -49,18 +49,18 @@ function EntryCard({ entry }) {
   );
 }
 
-/** The guestlist as managers and promoters build it. `mine` limits it to the caller's own names. */
-export function GuestlistEditor({ eventId, subtitle, mine }) {
+/** The guestlist as managers and promoters build it. `ownOnly` limits it to the caller's own names. */
+export function GuestlistEditor({ eventId, subtitle, ownOnly }) {
   const { searchText, inputProps } = useSearchText();
-  const entriesQuery = useGuestlist(eventId, { q: searchText, mine });
-  const [task, setTask] = useState(null);
-  const closeTask = () => setTask(null);
+  const entriesQuery = useGuestlist(eventId, { q: searchText, ownOnly });
+  const [mode, setMode] = useState(null);
+  const resetMode = () => setMode(null);
 
-  if (task === 'import') return <GuestlistImport eventId={eventId} onClose={closeTask} />;
+  if (mode === 'import') return <GuestlistImport eventId={eventId} onClose={resetMode} />;
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Import list" onPress={() => setTask('import')} />
-      <Button label="Add a name" onPress={() => setTask('add')} />
+      <Button variant="secondary" label="Import list" onPress={() => setMode('import')} />
+      <Button label="Add a name" onPress={() => setMode('add')} />
     </ButtonRow>
   );
   return (
@@ -80,13 +80,13 @@ export function GuestlistEditor({ eventId, subtitle, mine }) {
           message: 'Add them one by one, paste a list or import a CSV file.',
         }}
       />
-      {task === 'add' && (
+      {mode === 'add' && (
         <PartySheet
           title="Add to the guestlist"
           submitLabel="Add to the list"
           maxPartySize={MAX_GUESTLIST_PARTY_SIZE}
           onSubmit={(party) => api.guestlist.add(eventId, party)}
-          onClose={closeTask}
+          onClose={resetMode}
         />
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { api } from '../../lib/api';
 import { pickFileAsBase64 } from '../../lib/device/files';
@@ -51,12 +52,13 @@ function PreviewRow({ row, isIncluded, onToggle }) {
 
 function ImportPreview({ eventId, rows, onEdit, onClose }) {
   const [isIncludedByLine, setIsIncludedByLine] = useState({});
+  const [attemptId] = useState(randomUUID);
   const isIncluded = (row) => !row.error && (isIncludedByLine[row.line] ?? !row.isDuplicate);
   const entries = rows
     .filter(isIncluded)
     .map(({ guestName, partySize }) => ({ guestName, partySize }));
   const nameCount = formatCount(entries.length, 'name');
-  const save = useAction(() => api.guestlist.import(eventId, entries), {
+  const save = useAction(() => api.guestlist.import(eventId, { entries, attemptId }), {
     successMessage: `${nameCount} added`,
     showsErrorInline: true,
     onSuccess: onClose,
@@ -87,6 +89,7 @@ function ImportPreview({ eventId, rows, onEdit, onClose }) {
   return (
     <Screen
       title="Check the list"
+      onBack={onEdit}
       subtitle="Nothing is saved yet"
       isScrollable={false}
       toolbar={<FigureRow figures={figures} />}
@@ -138,7 +141,7 @@ export function GuestlistImport({ eventId, onClose }) {
     </>
   );
   return (
-    <Screen title="Add many names" footer={footer}>
+    <Screen title="Add many names" onBack={text === '' ? onClose : undefined} footer={footer}>
       <TextField
         label="Paste a list"
         hint="One party per line: a name, then its size if it's more than one."
@@ -154,9 +157,6 @@ export function GuestlistImport({ eventId, onClose }) {
         label="Choose a CSV file"
         onPress={pickFile.run}
       />
-      {text === '' && (
-        <Button variant="link" isCompact label="Back to the guestlist" onPress={onClose} />
-      )}
       <LeaveGuard hasUnsavedChanges={text !== ''} />
     </Screen>
   );

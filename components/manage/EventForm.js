@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useApiForm } from '../../lib/hooks/useApiForm';
 import { parseWallTime, shiftWallTime, toWallTime } from '../../lib/wallTime';
-import { useWorkspace } from '../../lib/workspaces';
 import { MINUTE_MS } from '../../rules/time';
 import { FormDate, FormMoney, FormScreen, FormSwitch, FormText } from '../form';
 import { GenreField } from './GenreField';
@@ -45,7 +44,6 @@ function toRequestFields({ hasLastCall, ...values }, event) {
 }
 
 export function EventForm({ event, title, submitLabel, submitValues, onSuccess }) {
-  const { currency } = useWorkspace();
   const form = useApiForm({
     defaultValues: toFormValues(event),
     submitValues: (values) => submitValues(toRequestFields(values, event)),
@@ -115,7 +113,7 @@ export function EventForm({ event, title, submitLabel, submitValues, onSuccess }
         form={form}
         name="doorPrice"
         label="Door price"
-        currency={currency}
+        currency={event.currency}
         hint="Leave it empty to charge what a Cover pass costs."
         isOptional
       />

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { api } from '../../lib/api';
@@ -17,6 +18,10 @@ const NEW_ITEM = {
   inStock: true,
   choices: [],
 };
+
+function returnToMenu() {
+  goBack('/manage/menu');
+}
 
 function ChoiceFields({ form, path, onRemove }) {
   const { currency } = useWorkspace();
@@ -74,7 +79,6 @@ function ChoiceFields({ form, path, onRemove }) {
 /** Adds a menu item, or edits `item`. */
 export function MenuItemForm({ item, categories }) {
   const { venueId, currency } = useWorkspace();
-  const returnToMenu = () => goBack('/manage/menu');
   const form = useApiForm({
     defaultValues: item ?? { ...NEW_ITEM, category: categories[0] ?? 'Drinks' },
     submitValues: (values) =>
@@ -82,10 +86,20 @@ export function MenuItemForm({ item, categories }) {
     successMessage: 'Menu saved',
     onSuccess: returnToMenu,
   });
+  const [isDeleted, setIsDeleted] = useState(false);
+  // Leaves only after the render that lifts the form's guard.
+  useEffect(() => {
+    if (isDeleted) returnToMenu();
+  }, [isDeleted]);
   const choices = useFieldArray({ control: form.control, name: 'choices' });
 
   return (
-    <FormScreen form={form} title={item ? 'Edit item' : 'New item'} submitLabel="Save item">
+    <FormScreen
+      form={form}
+      title={item ? 'Edit item' : 'New item'}
+      submitLabel="Save item"
+      isDeleted={isDeleted}
+    >
       <FormText form={form} name="name" label="Name" icon="wine-outline" autoCapitalize="words" />
       <FormMoney form={form} name="price" label="Price" currency={currency} hint="Tax included." />
       <FormText form={form} name="category" label="Category" autoCapitalize="words" />
@@ -128,7 +142,7 @@ export function MenuItemForm({ item, categories }) {
             message: 'Past orders and receipts keep it.',
             confirmLabel: 'Delete',
             onConfirm: () => api.menu.delete(item.id),
-            onSuccess: returnToMenu,
+            onSuccess: () => setIsDeleted(true),
           }}
         />
       )}

@@ -4,14 +4,12 @@ import { api } from '../../lib/api';
 import { useAction } from '../../lib/hooks/useAction';
 import { joinDetails } from '../../lib/labels';
 import { useRefundProgress } from '../../lib/queries/sales';
-import { useWorkspace } from '../../lib/workspaces';
 import { formatMoney } from '../../rules/money';
 import { formatCount } from '../../rules/text';
 import { Button, Card, MenuRow, Notice, ProgressBar, QueryView, Row } from '../ui';
 
 /** One event's refunds or, without `eventId`, all that are still on their way. */
-export function RefundProgress({ eventId }) {
-  const { venueId, currency } = useWorkspace();
+export function RefundProgress({ venueId, currency, eventId }) {
   const retry = useAction(() => api.sales.retryRefunds(venueId), {
     successMessage: 'Retrying now',
   });

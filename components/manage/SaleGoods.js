@@ -23,7 +23,7 @@ function ReasonButton({ label, ...sheetProps }) {
         <ReasonSheet
           title={label}
           submitLabel="Confirm"
-          successMessage="Done. The guest has been told."
+          successMessage="Done"
           suggestions={REASON_SUGGESTIONS}
           onClose={() => setIsOpen(false)}
           {...sheetProps}

@@ -32,7 +32,7 @@ function createDefaultValues(venue) {
 
 function CoordinateFields({ form }) {
   const locate = useAction(
-    () => requestCoordinates({ decimalCount: 5, advice: 'Type the coordinates instead.' }),
+    () => requestCoordinates({ decimalCount: 5, errorHint: 'Type the coordinates instead.' }),
     {
       onSuccess(coordinates) {
         for (const [name, degrees] of Object.entries(coordinates))

@@ -1,9 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { Pressable, View } from 'react-native';
 import { Column, CountBadge, Icon, Text } from '../ui';
+import { createPressProps } from '../ui/keyboardPress';
+import { useIsCoolingDown } from '../ui/pressCooldown';
 
 function TabBar({ tabs, state, navigation, insets }) {
   const currentName = state.routes[state.index].name;
+  // A sheet's button covers the tab bar, which would get the second tap of a double tap.
+  const isCoolingDown = useIsCoolingDown(true);
   return (
     <View
       className="border-t border-line bg-card"
@@ -19,7 +23,8 @@ function TabBar({ tabs, state, navigation, insets }) {
                 role="tab"
                 aria-label={count > 0 ? `${count} ${title}` : title}
                 aria-selected={isSelected}
-                onPress={() => navigation.navigate(name)}
+                disabled={isCoolingDown}
+                {...createPressProps(() => navigation.navigate(name))}
                 className="min-h-16 flex-1 items-center justify-center gap-1 active:opacity-70"
               >
                 <View className="px-4 pt-1.5">

@@ -5,11 +5,14 @@ import { FormMoney } from '../form';
 import { BalanceCard, Button, Chips, Sheet } from '../ui';
 
 // In minor units, which gives usual banknotes for currencies with and without decimals.
-const BANKNOTE_AMOUNTS = [500, 1000, 2000, 5000, 10_000];
+const DENOMINATIONS = [500, 1000, 2000, 5000, 10_000];
 
 function listLikelyAmounts(total) {
   return [
-    ...new Set([total, ...BANKNOTE_AMOUNTS.map((note) => Math.ceil(total / note) * note)]),
+    ...new Set([
+      total,
+      ...DENOMINATIONS.map((denomination) => Math.ceil(total / denomination) * denomination),
+    ]),
   ].sort((first, second) => first - second);
 }
 
@@ -28,7 +31,7 @@ export function CashSheet({ total, onConfirm, onClose }) {
     <Sheet
       title={`Cash: ${formatMoney(total, currency)}`}
       onClose={onClose}
-      footer={<Button label="Cash taken" disabled={!isEnough} onPress={confirmCash} />}
+      footer={<Button label="Cash taken" hasCooldown disabled={!isEnough} onPress={confirmCash} />}
     >
       <BalanceCard
         label={isEnough ? 'Change due' : 'Still to pay'}

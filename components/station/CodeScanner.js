@@ -5,14 +5,14 @@ import { ScannerCamera } from '../staffComponents';
 import { summarizeResult } from './ScanResult';
 
 // After this a result shrinks to a card, so an old green is never taken for the next guest's.
-const FLOOD_DURATION_MS = 8000;
+const EXPANDED_DURATION_MS = 8000;
 
 export function ManualCodeEntry({ scanner }) {
   const [code, setCode] = useState('');
   function submitCode() {
     if (code.trim() === '') return;
     Keyboard.dismiss();
-    scanner.scan({ code });
+    scanner.scanCode({ code });
     setCode('');
   }
   return (
@@ -38,20 +38,20 @@ export function ManualCodeEntry({ scanner }) {
 export function CodeScanner({ scanner, renderResult }) {
   const { result } = scanner;
   const [dismissedResult, setDismissedResult] = useState(null);
-  const isFlooded = result !== null && result !== dismissedResult;
+  const isExpanded = result !== null && result !== dismissedResult;
 
   useEffect(() => {
-    if (!isFlooded || !result.isAccepted) return undefined;
-    const timer = setTimeout(() => setDismissedResult(result), FLOOD_DURATION_MS);
+    if (!isExpanded || !result.isAccepted) return undefined;
+    const timer = setTimeout(() => setDismissedResult(result), EXPANDED_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isFlooded, result]);
+  }, [isExpanded, result]);
 
   return (
     <View className="flex-1 bg-night">
       <View className="flex-1">
-        <ScannerCamera onCode={(code) => scanner.scan({ code })} />
+        <ScannerCamera onCode={(code) => scanner.scanCode({ code })} />
       </View>
-      {result && !isFlooded && (
+      {result && !isExpanded && (
         <Card
           className="m-3"
           stripeTone={result.isAccepted ? 'green' : 'red'}
@@ -65,7 +65,7 @@ export function CodeScanner({ scanner, renderResult }) {
           />
         </Card>
       )}
-      {isFlooded && renderResult(() => setDismissedResult(result))}
+      {isExpanded && renderResult(() => setDismissedResult(result))}
     </View>
   );
 }

@@ -24,7 +24,7 @@ const FREE_BADGE = { label: 'Free', tone: 'muted', icon: 'ellipse-outline' };
 
 function BookingControls({ table: { label, booking }, canSeat, onMove }) {
   const { currency } = useWorkspace();
-  const seat = useAdmission((_input, override) => api.bookings.seat(booking.id, { override }));
+  const seat = useAdmission((override) => api.bookings.seat(booking.id, { override }));
   const credit = formatMoney(booking.credit, currency);
   return (
     <>

@@ -13,7 +13,7 @@ export function summarizeResult({ isAccepted, name, kind, message }) {
     : { title: message, subtitle: joinDetails(kindLabel, name) };
 }
 
-/** Floods its parent green or red. `children` are the buttons for what comes next. */
+/** Fills its parent with green or red. `children` are the buttons for what comes next. */
 export function ScanResult({ result, children }) {
   const { title, subtitle } = summarizeResult(result);
   const isSmallPhone = useIsSmallPhone();

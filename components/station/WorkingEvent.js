@@ -7,8 +7,24 @@ import { useWorkableEvents } from '../../lib/queries/events';
 import { useWorkingEvent, useWorkspace, WorkingEventContext } from '../../lib/workspaces';
 import { formatTimeRange } from '../../rules/time';
 import { WorkspaceSwitcher } from '../shell/WorkspaceSwitcher';
-import { Badge, EmptyState, Icon, MenuRow, QueryView, Screen, Sheet, Text } from '../ui';
+import { Badge, EmptyState, Icon, MenuRow, Notice, QueryView, Screen, Sheet, Text } from '../ui';
 import { preloadStationComponents } from '../staffComponents';
+
+// Only the bar has work left at an event that has ended.
+function useStationEvents() {
+  const { venueId, role } = useWorkspace();
+  const { data, error, refetch } = useWorkableEvents(venueId);
+  return {
+    data: data?.filter((event) => role === 'bar' || event.status !== 'ended'),
+    error,
+    refetch,
+  };
+}
+
+function describeEvent({ title, status, isLive }) {
+  if (isLive) return title;
+  return `${status === 'ended' ? 'Ended' : 'Not live yet'}: ${title}`;
+}
 
 function EventChoices({ query, onChoose }) {
   return (
@@ -42,13 +58,16 @@ function EventChoices({ query, onChoose }) {
 
 /** Asks which event the station is working, unless exactly one is live. It also keeps the screen awake. */
 export function WorkingEventProvider({ children }) {
-  const { venueId, venueName } = useWorkspace();
-  const eventsQuery = useWorkableEvents(venueId);
+  const { venueName } = useWorkspace();
+  const eventsQuery = useStationEvents();
   const [savedEventId, setSavedEventId] = usePreference('workingEventId');
+  const [hasWorkedEvent, setHasWorkedEvent] = useState(false);
   const liveEvents = eventsQuery.data?.filter((candidate) => candidate.isLive) ?? [];
-  const event =
-    eventsQuery.data?.find(({ id }) => id === savedEventId) ??
-    (liveEvents.length === 1 ? liveEvents[0] : null);
+  // When the event being worked ends or is cancelled, the station must not switch to another unnoticed.
+  const defaultEvent = liveEvents.length === 1 && !hasWorkedEvent ? liveEvents[0] : null;
+  const event = eventsQuery.data?.find(({ id }) => id === savedEventId) ?? defaultEvent;
+  if (event && event.id === savedEventId && !hasWorkedEvent) setHasWorkedEvent(true);
+
   const { crashReporter } = useServices();
   useScreenAwake();
   useEffect(() => {
@@ -76,6 +95,9 @@ export function WorkingEventProvider({ children }) {
       subtitle={venueName}
       actions={<WorkspaceSwitcher />}
     >
+      {hasWorkedEvent && eventsQuery.data && (
+        <Notice tone="amber">The event that you were working has ended or was cancelled.</Notice>
+      )}
       <EventChoices query={eventsQuery} onChoose={setSavedEventId} />
     </Screen>
   );
@@ -84,7 +106,7 @@ export function WorkingEventProvider({ children }) {
 /** The station's title over its event. A tap changes the event. */
 export function WorkingEventButton({ title }) {
   const event = useWorkingEvent();
-  const eventsQuery = useWorkableEvents(event.venueId);
+  const eventsQuery = useStationEvents();
   const [, setSavedEventId] = usePreference('workingEventId');
   const [isOpen, setIsOpen] = useState(false);
 
@@ -97,7 +119,7 @@ export function WorkingEventButton({ title }) {
     <>
       <Pressable
         role="button"
-        aria-label={`${title}, ${event.title}. Change event`}
+        aria-label={`${title}, ${describeEvent(event)}. Change event`}
         onPress={() => setIsOpen(true)}
         className="min-h-14 flex-1 justify-center active:opacity-70"
       >
@@ -106,7 +128,7 @@ export function WorkingEventButton({ title }) {
         </Text>
         <View className="flex-row items-center gap-1">
           <Text variant="meta" tone="white" numberOfLines={1} className="shrink">
-            {event.title}
+            {describeEvent(event)}
           </Text>
           <Icon name="chevron-down" tone="white" size={14} />
         </View>

@@ -1,6 +1,7 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useTheme } from '../../lib/theme';
 import { Icon } from './Icon';
+import { startCooldown, useIsCoolingDown } from './pressCooldown';
 import { useTargetSize } from './targetSize';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ export function Button({
   variant = 'primary',
   isCompact,
   isBusy,
+  hasCooldown,
   disabled,
   onPress,
   className = '',
@@ -30,11 +32,18 @@ export function Button({
   const { classes, tone } = VARIANTS[variant];
   const { colors } = useTheme();
   const targetSize = useTargetSize();
+  const isCoolingDown = useIsCoolingDown(hasCooldown);
+
+  function handlePress() {
+    if (hasCooldown) startCooldown();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
-      disabled={Boolean(disabled || isBusy)}
-      onPress={() => onPress()}
+      disabled={Boolean(disabled || isBusy) || isCoolingDown}
+      onPress={handlePress}
       style={{ minHeight: isCompact ? targetSize : 56 }}
       className={`flex-row items-center justify-center gap-2 rounded-full ${isCompact ? 'px-4' : 'px-5'} py-1 active:opacity-70 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}

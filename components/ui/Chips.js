@@ -1,4 +1,5 @@
 import { Pressable, ScrollView, View } from 'react-native';
+import { createPressProps } from './keyboardPress';
 import { useTargetSize } from './targetSize';
 import { Text } from './Text';
 
@@ -8,7 +9,7 @@ function Choice({ label, role, isSelected, onPress, idleClasses, className }) {
     <Pressable
       role={role}
       aria-checked={isSelected}
-      onPress={onPress}
+      {...createPressProps(onPress)}
       style={{ minHeight: targetSize, minWidth: targetSize + 8 }}
       className={`items-center justify-center rounded-full border active:opacity-70 ${isSelected ? 'border-fill bg-fill' : idleClasses} ${className}`}
     >

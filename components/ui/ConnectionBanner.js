@@ -7,9 +7,10 @@ import { Text } from './Text';
 
 export function ConnectionBanner() {
   const isOffline = useStoreValue(connection, 'isOffline');
+  const readFailureMessage = useStoreValue(connection, 'readFailureMessage');
   const isSlow = useStoreValue(connection, 'slowRequestCount') > 0;
 
-  if (isOffline) {
+  if (isOffline || readFailureMessage) {
     return (
       <View
         role="status"
@@ -17,7 +18,7 @@ export function ConnectionBanner() {
       >
         <Icon name="cloud-offline" tone="amber" size={16} />
         <Text variant="label" className="shrink">
-          Offline. Showing saved data.
+          {isOffline ? 'Offline. Showing saved data.' : `Not updating. ${readFailureMessage}`}
         </Text>
       </View>
     );

@@ -39,7 +39,7 @@ export function StatTile({ icon, tone, value, label }) {
   );
 }
 
-export function BalanceCard({ label, value, valueVariant = 'figure', caption, children }) {
+export function BalanceCard({ label, value, valueVariant = 'figure', caption }) {
   return (
     <LinearGradient
       colors={GRADIENTS.accent}
@@ -63,7 +63,6 @@ export function BalanceCard({ label, value, valueVariant = 'figure', caption, ch
             {caption}
           </Text>
         )}
-        {children}
       </View>
     </LinearGradient>
   );

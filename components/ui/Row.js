@@ -1,6 +1,7 @@
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { getTintStyle } from '../../lib/theme';
 import { Icon, IconTile } from './Icon';
+import { createPressProps } from './keyboardPress';
 import { Text } from './Text';
 
 function NumberTile({ number, tone }) {
@@ -56,7 +57,7 @@ export function SwitchRow({ label, hint, value, onChange }) {
       role="switch"
       aria-label={label}
       aria-checked={value}
-      onPress={() => onChange(!value)}
+      {...createPressProps(() => onChange(!value))}
       className="min-h-14 justify-center active:opacity-70"
     >
       <Row title={label} subtitle={hint}>

@@ -11,14 +11,14 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { QueryPlaceholder } from './QueryView';
 import { Text } from './Text';
 
-export function BackButton({ variant }) {
+export function BackButton({ variant, onPress }) {
   const workspace = useWorkspace();
   return (
     <IconButton
       label="Back"
       icon="arrow-back"
       variant={variant}
-      onPress={() => goBack(AREAS[workspace?.role]?.path)}
+      onPress={onPress ?? (() => goBack(AREAS[workspace?.role]?.path))}
     />
   );
 }
@@ -45,11 +45,11 @@ export function Column({ isWide, className = '', children }) {
   );
 }
 
-function Header({ title, titleVariant, subtitle, hasBack, isWide, actions }) {
+function Header({ title, titleVariant, subtitle, hasBack, onBack, isWide, actions }) {
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
       <Column isWide={isWide} className="min-h-16 flex-row items-center gap-2 px-4 py-2">
-        {hasBack && <BackButton />}
+        {hasBack && <BackButton onPress={onBack} />}
         <View className={`flex-1 ${hasBack ? 'pl-1' : ''}`}>
           <Text
             role="heading"

@@ -41,7 +41,7 @@ export function InputFrame({ icon, hasError, isFocused, minHeight = 56, children
 }
 
 /** `children` appear after the text, inside the frame. */
-export function Input({ label, icon, hasError, minHeight, onBlur, children, ...inputProps }) {
+export function Input({ label, icon, hasError, minHeight, children, ...inputProps }) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -53,10 +53,7 @@ export function Input({ label, icon, hasError, minHeight, onBlur, children, ...i
         keyboardAppearance={scheme}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setIsFocused(false)}
         className={`min-w-0 flex-1 self-stretch py-2.5 pr-3 font-body text-[16px] text-foreground web:outline-none ${inputProps.multiline ? 'min-h-32' : ''}`}
         {...inputProps}
       />

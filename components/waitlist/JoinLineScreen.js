@@ -18,16 +18,23 @@ export function JoinLineScreen({ event, lastEntry }) {
     showsErrorInline: true,
     onSuccess: useNotificationPrompt(),
   });
+  const lastEntryMessage = LAST_ENTRY_MESSAGES[lastEntry?.status];
+  const isOpen = event.status === 'published' && event.waitlistEnabled;
   const footer = (
     <>
       <ErrorNotice error={join.error} />
-      <Button label="Join the line" isBusy={join.isPending} onPress={join.run} />
+      <Button
+        label={isOpen ? 'Join the line' : 'The line is closed'}
+        disabled={!isOpen}
+        isBusy={join.isPending}
+        onPress={join.run}
+      />
     </>
   );
   return (
     <Screen title="Waitlist" footer={footer}>
       <EventBanner event={event} />
-      {lastEntry && <Notice tone="amber">{LAST_ENTRY_MESSAGES[lastEntry.status]}</Notice>}
+      {lastEntryMessage && <Notice tone="amber">{lastEntryMessage}</Notice>}
       <Card>
         <Row title="Party size" subtitle="You included">
           <Stepper

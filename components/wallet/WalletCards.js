@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { BOOKING_BADGES, getPassBadge, joinDetails, PASS_KIND_ICONS } from '../../lib/labels';
+import { isUsable } from '../../lib/wallet';
 import { formatMoney } from '../../rules/money';
 import { PASS_KINDS } from '../../rules/passKinds';
 import { formatCount } from '../../rules/text';
@@ -46,14 +47,14 @@ export function PassCard({ pass }) {
       )}
       badge={getPassBadge(pass)}
       event={event}
-      hasQr={pass.status === 'active' && event.status === 'published'}
+      hasQr={isUsable(pass)}
     />
   );
 }
 
 export function BookingCard({ booking }) {
   const { event, status } = booking;
-  const hasCredit = booking.minSpend > 0 && (status === 'confirmed' || status === 'seated');
+  const hasCredit = booking.minSpend > 0 && isUsable(booking);
   return (
     <WalletCard
       href={`/booking/${booking.id}`}

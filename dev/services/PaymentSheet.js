@@ -8,11 +8,11 @@ const sheetStore = createStore({ request: null });
 
 function askForDecision(details) {
   return new Promise((resolve) => {
-    function decide(decision) {
+    function resolveDecision(decision) {
       sheetStore.setState({ request: null });
       resolve(decision);
     }
-    sheetStore.setState({ request: { ...details, decide } });
+    sheetStore.setState({ request: { ...details, resolveDecision } });
   });
 }
 
@@ -32,15 +32,19 @@ export function createSheetBilling(serverUrl, title) {
 export function PaymentSheet() {
   const request = useStoreValue(sheetStore, 'request');
   if (!request) return null;
-  const { title, amount, currency, description, decide } = request;
+  const { title, amount, currency, description, resolveDecision } = request;
   const footer = (
     <ButtonRow>
-      <Button variant="dangerOutlined" label="Decline card" onPress={() => decide('failed')} />
-      <Button label="Approve" onPress={() => decide('approved')} />
+      <Button
+        variant="dangerOutlined"
+        label="Decline card"
+        onPress={() => resolveDecision('failed')}
+      />
+      <Button label="Approve" onPress={() => resolveDecision('approved')} />
     </ButtonRow>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={() => decide('cancelled')}>
+    <Sheet title={title} footer={footer} onClose={() => resolveDecision('cancelled')}>
       <BalanceCard
         label="No real money moves"
         value={formatMoney(amount, currency)}

@@ -4,7 +4,11 @@ import { createStore } from '../createStore';
 const REQUEST_TIMEOUT_MS = 15_000;
 const SLOW_REQUEST_MS = 1000;
 
-export const connection = createStore({ isOffline: false, slowRequestCount: 0 });
+export const connection = createStore({
+  isOffline: false,
+  slowRequestCount: 0,
+  readFailureMessage: null,
+});
 
 let configuration;
 let serverClockOffsetMs = 0;
@@ -30,7 +34,7 @@ export function isOutcomeUnknown(error) {
 
 export function configureClient(newConfiguration) {
   configuration = newConfiguration;
-  connection.setState({ isOffline: false });
+  connection.setState({ isOffline: false, readFailureMessage: null });
 }
 
 /** The server's time in milliseconds. Countdowns use it because a phone's clock may be wrong. */
@@ -65,6 +69,7 @@ function trackSlowRequest() {
 async function sendRequest(options) {
   const { serverUrl, session, crashReporter } = configuration;
   const { token } = session.store.getState();
+  const isRead = options.method === 'GET';
   const stopTracking = trackSlowRequest();
   try {
     const response = await axios.request({
@@ -78,6 +83,7 @@ async function sendRequest(options) {
     if (!serverTime) throw new Error('The response has no server-time header');
     serverClockOffsetMs = Number(serverTime) - Date.now();
     connection.setState({ isOffline: false });
+    if (isRead) connection.setState({ readFailureMessage: null });
     return response.data;
   } catch (cause) {
     const error = toAppError(cause);
@@ -87,6 +93,8 @@ async function sendRequest(options) {
       crashReporter.record(new Error(`${options.method} ${options.url} failed: ${cause.message}`));
     }
     connection.setState({ isOffline });
+    // Up to 404, a status is about one record or caller. Above, data on screen has stopped refreshing.
+    if (isRead && error.status > 404) connection.setState({ readFailureMessage: error.message });
     if (error.status === 401) await session.expireToken(token);
     throw error;
   } finally {

@@ -1,10 +1,13 @@
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from './useAction';
 
 /** A form that the server validates: its field errors appear beside the fields. */
 export function useApiForm({ defaultValues, submitValues, onSuccess, successMessage }) {
   const form = useForm({ defaultValues });
-  const { errors, isDirty } = form.formState;
+  const { errors, isDirty, dirtyFields } = form.formState;
+  // A ref, because a saved form can be closed before it renders again.
+  const isSavedRef = useRef(false);
 
   function listFieldErrors(error) {
     return Object.entries(error.fields ?? {}).filter(([name]) => {
@@ -13,7 +16,13 @@ export function useApiForm({ defaultValues, submitValues, onSuccess, successMess
     });
   }
 
-  const action = useAction(submitValues, {
+  async function saveValues(values) {
+    const reply = await submitValues(values);
+    isSavedRef.current = true;
+    return reply;
+  }
+
+  const action = useAction(saveValues, {
     successMessage,
     showsErrorInline: true,
     onSuccess,
@@ -28,6 +37,14 @@ export function useApiForm({ defaultValues, submitValues, onSuccess, successMess
     control: form.control,
     getValues: form.getValues,
     setValue: form.setValue,
+    getUnsavedValues() {
+      if (isSavedRef.current) return undefined;
+      return Object.fromEntries(
+        Object.keys(dirtyFields).map((name) => [name, form.getValues(name)]),
+      );
+    },
+    restoreValues: (values) =>
+      form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true }),
     submit: form.handleSubmit(action.run),
     isDirty,
     isPending: action.isPending,

@@ -49,9 +49,9 @@ export function useRegisterSale(menuItems = []) {
     addLine: (line) => editSale({ lines: changeQuantity(lines, line, 1) }),
     setLines: (newLines) => editSale({ lines: newLines }),
     setTipPercent: (tipPercent) => editSale({ tipPercent }),
-    clear: () => editSale(EMPTY_SALE),
+    clearSale: () => editSale(EMPTY_SALE),
     takePayment: (tender) =>
-      payment.pay(() =>
+      payment.startPayment(() =>
         api.quotes.createForRegister(eventId, { items: lines, tip, tender, expectedTotal: total }),
       ),
   };

@@ -41,7 +41,7 @@ export function useScanner(submitAttempt) {
 
   return {
     result,
-    scan: action.run,
+    scanCode: action.run,
     isPending: action.isPending,
     clearResult: () => setResult(null),
   };

@@ -8,6 +8,10 @@ export function useCheckIns() {
   });
 }
 
+export function useIsCheckedIn(eventId) {
+  return useCheckIns().data?.some(({ event }) => event.id === eventId);
+}
+
 /** A seated guest sees more items, so `isSeated` is part of the key. */
 export function useGuestMenu(eventId, isSeated) {
   return useApiList(['menu', 'guest', eventId, isSeated], () => api.menu.listForGuest(eventId), {

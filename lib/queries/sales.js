@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../api';
 import { useApiPages, useApiQuery } from '../hooks/useApiQuery';
 
-/** A quote for `basket`. It is never refetched behind the guest's back; a new `revision` gets a new one. */
+/** A quote for `basket`. It is never refetched automatically; a new `revision` gets a new one. */
 export function useQuote(basket, { revision, enabled }) {
   return useQuery({
     queryKey: ['quote', basket, revision],

@@ -10,6 +10,7 @@ import {
   expectText,
   fillFields,
   getByRole,
+  loseNextReply,
   openTab,
   pressButton,
   publishEvent,
@@ -76,7 +77,7 @@ test('a valid pass is green straight after a bad code', async ({ server, openPho
 
 test('a scan whose reply was lost is green on retry', async ({ server, openPhone }) => {
   const { page, pass } = await openScanner({ server, openPhone });
-  await page.route('**/scans', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, '**/scans');
   await submitTypedCode(page, pass.code);
   await expectRedResult(page, 'No connection');
 

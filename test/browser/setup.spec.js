@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  addMenuItem,
   addStaff,
   chooseOption,
   createScenario,
@@ -191,4 +192,21 @@ test('switching role takes two taps, and the app reopens in that role', async ({
 
   await page.goto('/');
   await expectText(page, 'No open orders');
+});
+
+test('an edited menu item is deleted without a second question', async ({ server, openPhone }) => {
+  const scenario = await createScenario(server);
+  await addMenuItem(scenario);
+  const page = await openPhone(scenario.manager, '/manage/menu');
+  await pressButton(page, 'Edit Lager');
+  await fillFields(page, { Price: '9' });
+  await pressButton(page, 'Delete item');
+  await pressButton(page, 'Delete');
+  await expectText(page, 'The menu is empty');
+});
+
+test('Space toggles a switch', async ({ server, openPhone }) => {
+  const page = await openPhone((await createScenario(server)).manager, '/manage/event/new');
+  await getByRole(page, 'switch', 'Waitlist').press('Space');
+  await expect(getByRole(page, 'switch', 'Waitlist')).not.toBeChecked();
 });

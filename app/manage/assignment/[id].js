@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormMoney, FormSheet, FormWholeNumber } from '../../../components/form';
@@ -10,9 +11,10 @@ import { useApiForm } from '../../../lib/hooks/useApiForm';
 import { useAssignment } from '../../../lib/queries/promoters';
 
 function PayoutSheet({ assignment: { id, owed, event }, onClose }) {
+  const [attemptId] = useState(randomUUID);
   const form = useApiForm({
     defaultValues: { amount: owed },
-    submitValues: (values) => api.promoters.recordPayout(id, values),
+    submitValues: (values) => api.promoters.recordPayout(id, { ...values, attemptId }),
     successMessage: 'Payout recorded',
     onSuccess: onClose,
   });

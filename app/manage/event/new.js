@@ -9,7 +9,7 @@ import { HOUR_MS } from '../../../rules/time';
 
 const DEFAULT_DURATION_MS = 6 * HOUR_MS;
 
-function createDraft({ localTime, timezone, genres }) {
+function createDraft({ localTime, timezone, currency, genres }) {
   const startsAt = toWallTime(localTime);
   const endsAt = shiftWallTime(startsAt, DEFAULT_DURATION_MS);
   return {
@@ -17,6 +17,7 @@ function createDraft({ localTime, timezone, genres }) {
     description: '',
     genres,
     timezone,
+    currency,
     startsAt,
     endsAt,
     lastCallAt: null,

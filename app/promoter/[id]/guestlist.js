@@ -14,7 +14,7 @@ export default function PromoterGuestlistScreen() {
             guestlistCap !== null && `${guestlistCount} of ${guestlistCap} used`,
             event.title,
           )}
-          mine
+          ownOnly
         />
       )}
     </QueryScreen>

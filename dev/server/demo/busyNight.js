@@ -98,7 +98,7 @@ async function fillWallet({ server, event, passTypes, menuItems }, guest) {
 
 /** Fills a live event with a line, a guestlist, tables, open orders and a refusal at the door. */
 export async function playBusyNight(scenario, guest, crowd) {
-  const { server, door, event, passTypes } = scenario;
+  const { server, door, bar, event, passTypes, menuItems } = scenario;
   try {
     await advanceClock(server, -OPENING_LEAD_MS);
     await fillGuestlist(scenario);
@@ -113,6 +113,12 @@ export async function playBusyNight(scenario, guest, crowd) {
       server,
       door,
       await door.post(`/events/${event.id}/door-quotes`, { quantity: 8, tender: 'card' }),
+    );
+    const registerSale = { items: [{ menuItemId: menuItems[0].id, qty: 2 }], tender: 'cash' };
+    await payQuote(
+      server,
+      bar,
+      await bar.post(`/events/${event.id}/register-quotes`, registerSale),
     );
     await runLine(scenario, crowd.slice(4));
     await fillWallet(scenario, guest);

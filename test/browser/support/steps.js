@@ -75,3 +75,7 @@ export async function signUpOnScreen(server, page, name) {
   await fillFields(page, { Name: name, 'Date of birth': '1994-03-02' });
   await pressButton(page, 'Create account');
 }
+
+export function loseNextReply(page, urlPattern) {
+  return page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}

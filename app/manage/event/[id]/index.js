@@ -84,7 +84,9 @@ function ManagedEvent({ event }) {
       }
     >
       <EventBanner event={event} />
-      {status === 'cancelled' && <RefundProgress eventId={id} />}
+      {status === 'cancelled' && (
+        <RefundProgress venueId={event.venueId} currency={event.currency} eventId={id} />
+      )}
       <PassTypeSection event={event} isEditable={isEditable} />
       <PromoterSection event={event} isEditable={isEditable} />
       <EventLinks event={event} isEditable={isEditable} />
