@@ -17,6 +17,12 @@ function getStatement(text) {
   return statement;
 }
 
+export function buildRow(keys, values) {
+  const row = {};
+  keys.forEach((key, index) => (row[key] = values[index]));
+  return row;
+}
+
 function toCamelCase(columnName) {
   return columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
 }
@@ -29,11 +35,7 @@ export function createQueryMethods(connection) {
     statement.keys ??= result.fields.map((field) => toCamelCase(field.name));
     // Under load V8 allocates this array in the old generation. Unless it is emptied, its rows survive
     // until a full collection.
-    return result.rows.splice(0).map((columnValues) => {
-      const row = {};
-      statement.keys.forEach((key, index) => (row[key] = columnValues[index]));
-      return row;
-    });
+    return result.rows.splice(0).map((columnValues) => buildRow(statement.keys, columnValues));
   }
   return {
     queryRows,

@@ -1,5 +1,6 @@
 import { calculateGuestPrice } from '../../rules/pricing.js';
 import { addMilliseconds, HOUR_MS } from '../../rules/time.js';
+import { buildRow } from '../core/database.js';
 import { buildNameMatch } from '../core/nameSearch.js';
 import { buildPage } from '../core/pagination.js';
 import { join, raw, sql } from '../core/sql.js';
@@ -46,29 +47,46 @@ function buildConditions(filters, { cursor, now }) {
   return join(conditions, ' and ');
 }
 
-// One JSON value, because pg's cost per column and row exceeds that of parsing it.
+const SQL_BY_FIELD = {
+  id: 'e.id',
+  title: 'e.title',
+  genres: 'e.genres',
+  startsAt: 'e.starts_local',
+  endsAt: 'e.ends_local',
+  isRunning: 'e.is_running',
+  distanceKm: 'e.distance_km',
+  waitlistEnabled: 'e.waitlist_enabled',
+  venueId: 'v.id',
+  venueName: 'v.name',
+  city: 'v.city',
+  currency: 'v.currency',
+  capacity: 'v.capacity',
+  feePct: 'v.fee_pct',
+  feeFixed: 'v.fee_fixed',
+  photoUrl: 'v.photo_urls[1]',
+  waitlistLength: 'line.waitlist_length',
+  admitIntervalSeconds: 'line.admit_interval_seconds',
+  inside: '(select inside from door_counts where event_id = e.id)',
+  passTypeTuples:
+    'array(select array[base_price, dynamic::integer, sold, stock, max_price] from pass_types where event_id = e.id)',
+};
+const FIELD_NAMES = Object.keys(SQL_BY_FIELD);
+const tupleJson = raw(`json_build_array(${Object.values(SQL_BY_FIELD).join()})`);
+
+// One JSON array of tuples, which costs less to build and parse than rows or JSON objects.
 async function queryFeedRows(db, filters, { cursor, now }) {
-  const { rows } = await db.queryRow(sql`
-    select coalesce(json_agg(card), '[]') as rows from (
-      select e.id, e.title, e.genres, e.starts_local as "startsAt", e.ends_local as "endsAt",
-        e.starts_at <= ${now} as "isRunning", e.distance_km as "distanceKm",
-        v.id as "venueId", v.name as "venueName", v.city, v.currency, v.capacity,
-        v.fee_pct as "feePct", v.fee_fixed as "feeFixed", v.photo_urls[1] as "photoUrl",
-        e.waitlist_enabled as "waitlistEnabled", line.waitlist_length as "waitlistLength",
-        line.admit_interval_seconds as "admitIntervalSeconds",
-        (select inside from door_counts where event_id = e.id),
-        array(
-          select array[base_price, dynamic::integer, sold, stock, max_price]
-          from pass_types where event_id = e.id) as "passTypeTuples"
+  const { tuples } = await db.queryRow(sql`
+    select coalesce(json_agg(tuple), '[]') as tuples from (
+      select ${tupleJson} as tuple
       from (
         select e.id, e.venue_id, e.title, e.starts_at, e.starts_local, e.ends_local, e.waitlist_enabled,
-          e.genres, ${buildDistanceKm(filters)} as distance_km
+          e.genres, e.starts_at <= ${now} as is_running, ${buildDistanceKm(filters)} as distance_km
         from events e where ${buildConditions(filters, { cursor, now })}
         order by e.starts_at, e.id limit ${raw(BATCH_SIZE)}
       ) e join venues v on v.id = e.venue_id,
       lateral (${buildLineStatsQuery(sql`e.id`, now)}) line
       order by e.starts_at, e.id) card`);
-  return rows;
+  return tuples.map((tuple) => buildRow(FIELD_NAMES, tuple));
 }
 
 /** Null until somebody is inside, so that an unmeasured room shows nothing. */

@@ -7,6 +7,7 @@ create table venues (
   lng double precision not null check (lng between -180 and 180),
   timezone text not null,
   currency text not null,
+  currency_digits integer not null,
   capacity integer not null check (capacity > 0),
   genres text[] not null,
   photo_urls text[] not null default '{}',

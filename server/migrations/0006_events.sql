@@ -19,6 +19,7 @@ create table events (
   city_key text not null,
   lat double precision not null,
   lng double precision not null,
+  currency_digits integer not null,
   search_name text not null,
   waitlist_enabled boolean not null default true,
   last_call_at timestamptz,
@@ -35,8 +36,8 @@ create index on events (lat, lng, starts_at) where status = 'published';
 
 create function copy_venue_to_event() returns trigger language plpgsql as $$
 begin
-  select normalize_name(city), lat, lng, normalize_name(new.title || ' ' || name)
-  into new.city_key, new.lat, new.lng, new.search_name
+  select normalize_name(city), lat, lng, currency_digits, normalize_name(new.title || ' ' || name)
+  into new.city_key, new.lat, new.lng, new.currency_digits, new.search_name
   from venues where id = new.venue_id;
   return new;
 end $$;
@@ -50,7 +51,7 @@ begin
   return null;
 end $$;
 
-create trigger refresh_events after update of name, city, lat, lng on venues
+create trigger refresh_events after update of name, city, lat, lng, currency_digits on venues
   for each row execute function refresh_venue_events();
 
 create table pass_types (

@@ -2,7 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { amountSchema, createPercentSchema, createTextSchema } from '../core/schemas.js';
 
-export const CURRENCY_CODES = Intl.supportedValuesOf('currency');
+const CURRENCY_CODES = Intl.supportedValuesOf('currency');
 const ageLimitSchema = z.literal([18, 21]);
 
 // ICU also accepts abbreviations, and reads BST as Bangladesh and EST as having no summer time.

@@ -1,4 +1,4 @@
-import { formatMoney } from '../../rules/money.js';
+import { formatMoney, getCurrencyDigits } from '../../rules/money.js';
 import { logPriceChange } from '../activity/logPriceChange.js';
 import { NotFoundError, ValidationError } from '../core/errors.js';
 import { runFeatureHooks } from '../core/hooks.js';
@@ -22,10 +22,16 @@ export function toVenueReply(venue, now) {
   return { ...venue, localTime: toLocalIso(now, venue.timezone) };
 }
 
+function toColumns(fields) {
+  return fields.currency
+    ? { ...fields, currencyDigits: getCurrencyDigits(fields.currency) }
+    : fields;
+}
+
 export function createVenue({ db }, { user, fields }) {
   return db.runTransaction(async (tx) => {
     const venue = await tx.queryRow(
-      sql`insert into venues ${buildInsertValues({ ...fields, createdAt: tx.now })} returning *`,
+      sql`insert into venues ${buildInsertValues({ ...toColumns(fields), createdAt: tx.now })} returning *`,
     );
     await tx.execute(sql`
       insert into memberships (user_id, venue_id, role) values (${user.id}, ${venue.id}, 'manager')`);
@@ -48,7 +54,7 @@ export function updateVenue(context, { user, venueId, fields }) {
     await lockVenue(tx, venueId);
     const before = await loadVenue(tx, venueId);
     const after = await tx.queryRow(
-      sql`update venues set ${buildAssignments(fields)} where id = ${venueId} returning *`,
+      sql`update venues set ${buildAssignments(toColumns(fields))} where id = ${venueId} returning *`,
     );
     if (after.currency !== before.currency) await assertNoSales(tx, venueId);
     if (after.timezone !== before.timezone)
