@@ -42,7 +42,10 @@ export function BarChart({
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(240);
   const [showsValues, setShowsValues] = useState(false);
-  const axisMaximum = calculateAxisMaximum(bars.map((bar) => bar.value));
+  const values = bars.map((bar) => bar.value);
+  // Only the highest bar's value cannot run into a neighbour.
+  const peakIndex = values.indexOf(Math.max(...values));
+  const axisMaximum = calculateAxisMaximum(values);
   const ticks = [axisMaximum, axisMaximum / 2, 0];
   const slotWidth = plotWidth / bars.length;
   const labelInterval = Math.ceil(LABEL_WIDTH / slotWidth);
@@ -82,7 +85,7 @@ export function BarChart({
           {bars.map(({ label, axisLabel = label, value }, index) => (
             <View key={index} className="flex-1 items-center gap-1">
               <View className="w-full items-center justify-end" style={{ height: PLOT_HEIGHT }}>
-                {(hasRoomForValues || (labelInterval <= 3 && hasLabel(index))) && value > 0 && (
+                {(hasRoomForValues || index === peakIndex) && value > 0 && (
                   <PlotLabel tone="foreground">{formatShort(value)}</PlotLabel>
                 )}
                 <View

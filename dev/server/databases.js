@@ -15,7 +15,7 @@ function getServerUrl() {
   return `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres${query}`;
 }
 
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
   const url = new URL(getServerUrl());
   url.pathname = `/${databaseName}`;
   return url.href;

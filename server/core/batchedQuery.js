@@ -1,5 +1,5 @@
 import { batchCalls } from './batchCalls.js';
-import { join, raw, sql } from './sql.js';
+import { buildOpaqueParameter, join, raw, sql } from './sql.js';
 
 /**
  * Returns `findRow(db, input)`, which resolves to one row or undefined. Concurrent calls share one
@@ -14,9 +14,11 @@ export function createBatchedQuery(typeByField, buildQuery) {
   const columns = Object.fromEntries(fieldNames.map((name) => [name, raw(`input."${name}"`)]));
 
   return batchCalls(async (db, inputs) => {
-    // The subquery hides the array's length from the planner, so every batch reuses one plan.
-    const arrays = fieldNames.map(
-      (name) => sql`(select ${inputs.map((input) => input[name])}::${raw(typeByField[name])}[])`,
+    const arrays = fieldNames.map((name) =>
+      buildOpaqueParameter(
+        inputs.map((input) => input[name]),
+        `${typeByField[name]}[]`,
+      ),
     );
     const rows = await db.queryRows(sql`
       select result.*, input.ordinality - 1 as input_index

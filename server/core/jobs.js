@@ -6,7 +6,8 @@ import { sql } from './sql.js';
 export const JOB_PRIORITY = { high: 0, normal: 5, low: 10 };
 
 const WORKER_CONCURRENCY = 5;
-const POLL_INTERVAL_MS = 1000;
+// The worker ignores a notification that arrives during its refetch delay, so that job waits for a poll.
+const POLL_INTERVAL_MS = 100;
 // During a rush, jobs are fetched in batches. The queue is short, because an urgent job
 // waits behind it, and it returns unstarted jobs well before their locks count as abandoned.
 const BATCH_OPTIONS = {

@@ -25,3 +25,8 @@ export function buildAssignments(record) {
   );
   return assignments.length > 0 ? join(assignments) : sql`id = id`;
 }
+
+/** A parameter whose value the planner cannot see, so that every call reuses one plan. */
+export function buildOpaqueParameter(value, type) {
+  return sql`(select ${value}::${raw(type)})::${raw(type)}`;
+}

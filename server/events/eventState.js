@@ -73,7 +73,7 @@ export function assertEventEditable(event, now) {
   if (event.status !== 'draft') assertEventOpen(event, now);
 }
 
-export function describeDoorsOpen(event, now) {
+function describeDoorsOpen(event, now) {
   const doorsOpenAt = getDoorsOpenAt(event);
   const localTime = toLocalIso(doorsOpenAt, event.timezone);
   const dateSuffix = doorsOpenAt - now > 12 * HOUR_MS ? ` on ${formatDate(localTime)}` : '';

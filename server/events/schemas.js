@@ -5,7 +5,7 @@ import { genresSchema } from '../venues/schemas.js';
 
 const INVALID_TIME_MESSAGE = 'Enter a valid date and time.';
 
-export const venueTimeSchema = z.iso
+const venueTimeSchema = z.iso
   .datetime({ local: true, offset: true, error: INVALID_TIME_MESSAGE })
   .refine((time) => time >= '2000' && time < '2200', INVALID_TIME_MESSAGE)
   // zod accepts more fraction digits than luxon can parse.

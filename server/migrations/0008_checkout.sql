@@ -48,7 +48,7 @@ create table payments (
   -- Set when the charge was refunded in full instead of being fulfilled.
   rejection_message text,
   receipt jsonb not null,
-  receipt_number bigint unique,
+  receipt_number bigint,
   created_at timestamptz not null,
   looked_up_at timestamptz,
   settled_at timestamptz,
@@ -57,7 +57,8 @@ create table payments (
 );
 create index on payments (created_at) where status = 'pending';
 create index on payments (event_id) where settled_at is not null;
-create index on payments (venue_id, receipt_number desc) where settled_at is not null;
+-- No index starts with receipt_number: the planner would page through every venue's sales with it.
+create unique index on payments (venue_id, receipt_number desc) where settled_at is not null;
 create index on payments (user_id, receipt_number desc) where settled_at is not null;
 
 create function reject_receipt_update() returns trigger language plpgsql as $$

@@ -3,7 +3,7 @@ import { logActivity } from '../activity/logActivity.js';
 import { isRepeatedAttempt } from '../core/attempts.js';
 import { ForbiddenError, ValidationError } from '../core/errors.js';
 import { buildPage, PAGE_SIZE } from '../core/pagination.js';
-import { empty, sql } from '../core/sql.js';
+import { empty, raw, sql } from '../core/sql.js';
 import { toLocalIso } from '../core/zonedTime.js';
 import { eventSummaryJson } from '../events/eventSummary.js';
 
@@ -37,14 +37,17 @@ export function addPromoterLink({ publicUrl }, assignment) {
 }
 
 export async function listOwnAssignments({ db, settings }, { userId, cursor }) {
-  const afterCursor = cursor ? sql`and (e.starts_at, a.id) < (${cursor[0]}, ${cursor[1]})` : empty;
+  const afterCursor = cursor
+    ? sql`and (event_starts_at, id) < (${cursor[0]}, ${cursor[1]})`
+    : empty;
+  const newestPage = sql`order by event_starts_at desc, id desc limit ${raw(PAGE_SIZE + 1)}`;
   const assignments = await queryAssignments(
     db,
-    sql`a.id in (
-        select a.id from event_promoters a join memberships m on m.id = a.membership_id
-        join events e on e.id = a.event_id
-        where m.user_id = ${userId} and m.active ${afterCursor}
-        order by e.starts_at desc, a.id desc limit ${PAGE_SIZE + 1})
+    sql`a.id = any(array(
+        select page.id from memberships m, lateral (
+          select id, event_starts_at from event_promoters
+          where membership_id = m.id ${afterCursor} ${newestPage}) page
+        where m.user_id = ${userId} and m.active ${newestPage}))
       order by e.starts_at desc, a.id desc`,
   );
   return buildPage(

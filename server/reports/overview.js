@@ -27,8 +27,10 @@ export async function getOverview({ db, clock }, venueId) {
       exists (select from menu_items where venue_id = v.id and deleted_at is null) as has_menu,
       (select count(*) > 1 from memberships where venue_id = v.id and active) as has_staff
     from venues v left join lateral (
-      select id, status from events where venue_id = v.id and status <> 'cancelled'
-      order by status = 'draft', night limit 1) first_event on true
+      select id, status from events where id = coalesce(
+        (select id from events where venue_id = v.id and status in ('published', 'ended') order by night limit 1),
+        (select id from events where venue_id = v.id and status = 'draft' order by night limit 1))
+    ) first_event on true
     where v.id = ${venueId}`);
   return {
     night: getNightStart(now, timezone).toISODate(),

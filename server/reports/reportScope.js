@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { NotFoundError, ValidationError } from '../core/errors.js';
-import { sql } from '../core/sql.js';
+import { buildOpaqueParameter, sql } from '../core/sql.js';
 import { getNightStart } from '../events/eventTimes.js';
 import { loadVenue } from '../venues/venues.js';
 
@@ -37,5 +37,6 @@ export async function loadReportScope(context, venueId, query) {
   const venue = await loadVenue(context.db, venueId);
   const loadScope = query.eventId ? loadEventScope : loadRangeScope;
   const scope = await loadScope(context, venue, query);
-  return { ...scope, venue, eventIds: sql`${scope.events.map((event) => event.id)}::uuid[]` };
+  const eventIds = scope.events.map((event) => event.id);
+  return { ...scope, venue, eventIds: buildOpaqueParameter(eventIds, 'uuid[]') };
 }

@@ -1,7 +1,7 @@
 import { normalizeCode } from '../../rules/codes.js';
 import { NotFoundError } from '../core/errors.js';
 import { buildUserMatch } from '../core/nameSearch.js';
-import { sql } from '../core/sql.js';
+import { buildOpaqueParameter, sql } from '../core/sql.js';
 import { queryOrders } from '../orders/orderRecords.js';
 import { buildPageClauses, findReceipt, listReceipts } from '../receipts/receipts.js';
 import { findBooking } from '../tables/bookings.js';
@@ -11,9 +11,10 @@ const MAX_INDEXED_PERSON_COUNT = 200;
 
 function buildCodeMatches(venueId, searchText) {
   const code = normalizeCode(searchText);
-  const receiptNumber = code.match(/^#?(\d{1,15})$/)?.[1] ?? null;
+  const receiptNumber = buildOpaqueParameter(code.match(/^#?(\d{1,15})$/)?.[1] ?? null, 'bigint');
   return sql`
-    select id from payments where receipt_number = ${receiptNumber}
+    select id from payments
+    where venue_id = ${venueId} and receipt_number = ${receiptNumber} and settled_at is not null
     union all select unnest(array[payment_id, upgrade_payment_id]) from passes where code = ${code} or comp_code = ${code}
     union all select payment_id from bookings where code = ${code}
     union all select payment_id from orders where venue_id = ${venueId} and pickup_code = ${code}`;
@@ -21,7 +22,10 @@ function buildCodeMatches(venueId, searchText) {
 
 // One page of each person's payments, and the passes that they hold but may not have paid for.
 function buildPersonMatches(venueId, people, cursor) {
-  const personIds = sql`${people.map((person) => person.id)}::uuid[]`;
+  const personIds = buildOpaqueParameter(
+    people.map((person) => person.id),
+    'uuid[]',
+  );
   return sql`
     select page.id from unnest(${personIds}) as person (id), lateral (
       select id from payments p

@@ -30,7 +30,7 @@ function toEntry(row, now) {
  * Of the entries that match `condition` (SQL over `waitlist_entries w`), the one that was in line last.
  * That is not always the one that joined last, because a no-show can be put back.
  */
-export async function findEntry(db, condition, now) {
+async function findEntry(db, condition, now) {
   const row = await db.queryRow(sql`
     select w.*, ${eventEndColumn}, line.admit_interval_seconds,
       (select count(*) from waitlist_entries ahead

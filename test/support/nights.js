@@ -75,7 +75,7 @@ export async function addSeatedBooking(scenario, fields) {
   return { ...booked, scan: await scanAtDoor(scenario, booked.booking.qr) };
 }
 
-export function buildOrderBody({ event }, menuItem, { qty = 1, options, ...fields } = {}) {
+function buildOrderBody({ event }, menuItem, { qty = 1, options, ...fields } = {}) {
   const items = [{ menuItemId: menuItem.id, qty, options }];
   return { eventId: event.id, items, destination: 'bar', ...fields };
 }
