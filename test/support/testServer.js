@@ -1,6 +1,7 @@
 import { connectToServer, listCharges, waitUntil } from '../../dev/server/client/index.js';
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { startDevServer } from '../../dev/server/startDevServer.js';
+import { sql } from '../../server/core/sql.js';
 
 /** Starts the real server on a new database. `options` go to startDevServer. */
 export async function startTestServer(options = {}) {
@@ -22,9 +23,14 @@ export async function startTestServer(options = {}) {
   };
 }
 
-/** Waits until the provider has returned at least `amount` of the quote's charge, and returns it. */
-export function waitForRefund(server, quote, amount = 1) {
-  return waitUntil(async () =>
-    (await listCharges(server, quote)).find((charge) => charge.refunded >= amount),
-  );
+/** Returns the quote's charge once at least `amount` of it is refunded and no refund is pending. */
+export async function waitForRefund(server, quote, amount = 1) {
+  const findCharge = async () =>
+    (await listCharges(server, quote)).find((charge) => charge.refunded >= amount);
+  const findPendingRefund = () =>
+    server.db.queryRow(sql`
+      select r.id from refunds r join payments p on p.id = r.payment_id
+      where p.quote_id = ${quote.id} and r.status = 'pending'`);
+  await waitUntil(async () => (await findCharge()) && !(await findPendingRefund()));
+  return findCharge();
 }
