@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attemptIdSchema, createTextSchema, overrideBody } from '../core/schemas.js';
+import { attemptIdSchema, overrideBody } from '../core/schemas.js';
 
 export const admitPassBody = overrideBody.extend({
   attemptId: attemptIdSchema,
