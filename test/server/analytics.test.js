@@ -10,13 +10,13 @@ import {
   setUpServer,
   signUpMany,
 } from '../support/index.js';
+import { placeOrder } from '../support/nights.js';
 import {
   assertFieldError,
   assertFields,
   createFridayScenario,
   FRIDAY_NIGHT,
   getEventAnalytics,
-  orderMenuItem,
   pluckField,
   pluckFields,
   signUpAdmittedGuest,
@@ -102,7 +102,7 @@ test('the average order value leaves out tips and refunded orders', async () => 
   const scenario = await createScenario(server);
   const guest = await signUpAdmittedGuest(scenario, await addPassType(scenario));
   const orderAtPrice = async (price) =>
-    orderMenuItem(scenario, guest, await addMenuItem(scenario, { name: `Item ${price}`, price }), {
+    placeOrder(scenario, guest, await addMenuItem(scenario, { name: `Item ${price}`, price }), {
       tip: 300,
     });
   await orderAtPrice(800);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addPassType, publishEvent, setClock, setUpServer } from '../support/index.js';
+import { addWalkUp } from '../support/nights.js';
 import {
   assertFieldError,
   assertFields,
@@ -198,10 +199,6 @@ test('paging under a price ceiling finds every affordable event', async () => {
     pluckField(affordableEvents, 'id').sort(),
   );
 });
-
-function addWalkUp({ manager, event }) {
-  return manager.post(`/events/${event.id}/waitlist/walk-ups`, { guestName: 'Sam', partySize: 1 });
-}
 
 async function assertCrowdFigures(scenario, expectedFigures) {
   assertFields((await listFeed(scenario))[0], expectedFigures);

@@ -15,10 +15,10 @@ import {
   waitForRefund,
   waitUntil,
 } from '../support/index.js';
+import { placeOrder } from '../support/nights.js';
 import {
   assertFields,
   listAllItems,
-  orderMenuItem,
   pluckField,
   registerDevice,
   signUpAdmittedGuest,
@@ -57,10 +57,10 @@ async function createMixedSales() {
   });
   const admittedGuest = await signUpAdmittedGuest(scenario, scenario.passType);
   const menuItem = await addMenuItem(scenario);
-  const servedSale = await orderMenuItem(scenario, admittedGuest, menuItem);
+  const servedSale = await placeOrder(scenario, admittedGuest, menuItem);
   await scenario.manager.post(`/orders/${servedSale.order.id}/ready`);
   await scenario.manager.post(`/orders/${servedSale.order.id}/picked-up`);
-  const openSale = await orderMenuItem(scenario, admittedGuest, menuItem, { tip: 100 });
+  const openSale = await placeOrder(scenario, admittedGuest, menuItem, { tip: 100 });
   return { ...scenario, host, admittedGuest, tableSale, servedSale, openSale };
 }
 

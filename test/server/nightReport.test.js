@@ -14,13 +14,13 @@ import {
   setUpServer,
   signUp,
 } from '../support/index.js';
+import { placeOrder } from '../support/nights.js';
 import {
   assertFields,
   createFridayScenario,
   getEventAnalytics,
   getNightReport,
   listExportRows,
-  orderMenuItem,
   pluckFields,
   signUpAdmittedGuest,
   signUpPassHolder,
@@ -44,7 +44,7 @@ async function playNight() {
   const refundedGuest = await signUpPassHolder(scenario, passType);
   await manager.post(`/passes/${refundedGuest.pass.id}/refund`, { reason: 'Ill' });
   const guest = await signUpAdmittedGuest(scenario, passType);
-  await orderMenuItem(scenario, guest, menuItem, { tip: 100 });
+  await placeOrder(scenario, guest, menuItem, { tip: 100 });
   await purchaseBasket(server, guest, { eventId: event.id, tableId: table.id, partySize: 2 });
 
   const bar = await addStaff(scenario, 'bar');
@@ -124,7 +124,7 @@ test('table credit counts once, when it is paid', async () => {
     partySize: 2,
   });
   await scanCode(scenario.manager, scenario.event, booking.qr);
-  await orderMenuItem(scenario, host, await addMenuItem(scenario), { destination: 'booth' });
+  await placeOrder(scenario, host, await addMenuItem(scenario), { destination: 'booth' });
   const { totals, creditSpent } = await getNightReport(scenario);
   assert.deepEqual([totals.revenue, creditSpent], [30_000, 800]);
 });

@@ -14,11 +14,11 @@ import {
   signUpMany,
   waitForRefund,
 } from '../support/index.js';
+import { placeOrder } from '../support/nights.js';
 import {
   assertFields,
   getNightReport,
   listAllItems,
-  orderMenuItem,
   registerDevice,
   signUpAdmittedGuest,
 } from '../support/office.js';
@@ -54,7 +54,7 @@ async function createActiveGuest(profile) {
   await purchasePass(server, guest, passType, { promoterCode: code });
   const refundedPass = await purchasePass(server, guest, passType);
   await manager.post(`/passes/${refundedPass.id}/refund`, { reason: 'Bought twice' });
-  await orderMenuItem(scenario, guest, await addMenuItem(scenario), {
+  await placeOrder(scenario, guest, await addMenuItem(scenario), {
     note: `For ${guest.user.name}`,
   });
   const table = await addTable(scenario);

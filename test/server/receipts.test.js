@@ -10,10 +10,10 @@ import {
   setUpServer,
   signUp,
 } from '../support/index.js';
+import { placeOrder } from '../support/nights.js';
 import {
   assertFields,
   listAllItems,
-  orderMenuItem,
   pluckFields,
   signUpAdmittedGuest,
   signUpPassHolder,
@@ -51,7 +51,7 @@ test('a receipt is unchanged after its item, event and venue change', async () =
   const scenario = await createPassReceipt();
   const { manager, venue, event, guest } = scenario;
   const menuItem = await addMenuItem(scenario);
-  const { paymentId } = await orderMenuItem(scenario, guest, menuItem);
+  const { paymentId } = await placeOrder(scenario, guest, menuItem);
   const expectedReceipt = await guest.get(`/receipts/${paymentId}`);
   await manager.patch(`/menu-items/${menuItem.id}`, { name: 'Pilsner', price: 950 });
   await manager.delete(`/menu-items/${menuItem.id}`);

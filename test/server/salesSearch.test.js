@@ -10,11 +10,10 @@ import {
   setUpServer,
   signUp,
 } from '../support/index.js';
-import { addPassHolder, transferPass } from '../support/nights.js';
+import { addPassHolder, placeOrder, transferPass } from '../support/nights.js';
 import {
   assertFields,
   listAllItems,
-  orderMenuItem,
   pluckField,
   signUpAdmittedGuest,
   signUpPassHolder,
@@ -53,7 +52,7 @@ for (const [description, getSearchText] of Object.entries({
 
 test('a pickup code finds the sale with its order', async () => {
   const scenario = await createSales();
-  const { order } = await orderMenuItem(scenario, scenario.guest, await addMenuItem(scenario));
+  const { order } = await placeOrder(scenario, scenario.guest, await addMenuItem(scenario));
   const [saleId] = await findSaleIds(scenario, order.pickupCode);
   assert.equal((await scenario.manager.get(`/sales/${saleId}`)).order.id, order.id);
 });

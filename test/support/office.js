@@ -5,7 +5,6 @@ import {
   addStaff,
   createScenario,
   listMail,
-  purchaseBasket,
   purchasePass,
   scanCode,
   setClock,
@@ -66,15 +65,6 @@ export async function signUpAdmittedGuest(scenario, passType, profile) {
   const guest = await signUpPassHolder(scenario, passType, profile);
   await scanCode(scenario.manager, scenario.event, guest.pass.qr);
   return guest;
-}
-
-export function orderMenuItem({ server, event }, guest, menuItem, fields) {
-  return purchaseBasket(server, guest, {
-    eventId: event.id,
-    items: [{ menuItemId: menuItem.id, qty: 1 }],
-    destination: 'bar',
-    ...fields,
-  });
 }
 
 /** Returns the client of a new 10% promoter, with their `assignment` to the scenario's event. */
